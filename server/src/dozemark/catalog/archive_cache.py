@@ -1,0 +1,90 @@
+import asyncio
+import json
+import logging
+from collections.abc import Awaitable, Callable
+from datetime import UTC, datetime, timedelta
+from hashlib import sha256
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+
+from dozemark.catalog.books import Book, BookSummary
+from dozemark.catalog.models import ArchiveCacheEntry
+from dozemark.catalog.providers.archive import INTERACTIVE_TIMEOUT_SEC, ArchiveClient
+from dozemark.catalog.providers.archive_query import build_search_clauses, extract_words
+from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.schemas import SearchParameters
+from dozemark.database import Database, upsert_rows
+from dozemark.single_flight import SingleFlight
+
+CACHE_FRESHNESS = timedelta(hours=12)
+CACHE_RETENTION = timedelta(days=7)
+MAX_CONCURRENT_REQUESTS = 4
+
+SUMMARY_LIST = TypeAdapter(list[BookSummary])
+OPTIONAL_BOOK = TypeAdapter[Book | None](Book | None)
+
+logger = logging.getLogger(__name__)
+
+
+class CachedArchive:
+    """Caches the Archive's answers in PostgreSQL, and serves a stale one when a refresh fails."""
+
+    def __init__(self, database: Database, archive: ArchiveClient) -> None:
+        self._database = database
+        self._archive = archive
+        self._refreshes = SingleFlight[bytes]()
+        self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+
+    async def search_books(
+        self, parameters: SearchParameters, timeout_sec: float | None
+    ) -> list[BookSummary]:
+        """After `timeout_sec`, raise `ProviderError`; the request goes on to fill the cache."""
+        if parameters.q and not extract_words(parameters.q):
+            return []
+        clauses = build_search_clauses(parameters)
+        value_json = await self._get_json(
+            ["search", *clauses], lambda: self._archive.search_books(clauses), timeout_sec
+        )
+        return SUMMARY_LIST.validate_json(value_json)
+
+    async def find_book(self, identifier: str) -> Book | None:
+        value_json = await self._get_json(
+            ["book", identifier], lambda: self._archive.fetch_book(identifier), timeout_sec=None
+        )
+        return OPTIONAL_BOOK.validate_json(value_json)
+
+    async def aclose(self) -> None:
+        await self._refreshes.aclose()
+
+    async def _get_json(
+        self, key: list[str], fetch: Callable[[], Awaitable[object]], timeout_sec: float | None
+    ) -> bytes:
+        # With the collections in the key, removing one takes effect immediately.
+        key_hash = sha256(json.dumps([self._archive.collections, key]).encode()).hexdigest()
+        async with self._database.read() as session:
+            entry = await session.get(ArchiveCacheEntry, key_hash)
+        if entry and datetime.now(UTC) - entry.fetched_at < CACHE_FRESHNESS:
+            return entry.value_json
+        try:
+            async with asyncio.timeout(timeout_sec):
+                return await self._refreshes.run(
+                    key_hash, lambda: self._refresh_entry(key_hash, fetch)
+                )
+        except (ProviderError, TimeoutError) as error:
+            if entry is None:
+                raise ProviderError("The Archive request failed and is not cached") from error
+            return entry.value_json
+
+    async def _refresh_entry(self, key_hash: str, fetch: Callable[[], Awaitable[object]]) -> bytes:
+        try:
+            # The timeout includes the wait for a slot, which bounds the queue.
+            async with asyncio.timeout(INTERACTIVE_TIMEOUT_SEC), self._request_slots:
+                value_json = to_json(await fetch())
+        except (ProviderError, TimeoutError) as error:
+            logger.warning("Archive request failed: %r", error)
+            raise
+        row = {"key_hash": key_hash, "value_json": value_json, "fetched_at": datetime.now(UTC)}
+        async with self._database.begin() as session:
+            await upsert_rows(session, ArchiveCacheEntry, [row])
+        return value_json

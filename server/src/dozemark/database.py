@@ -1,0 +1,76 @@
+from datetime import datetime
+from typing import Any, ClassVar
+
+import psycopg
+from sqlalchemy import URL, DateTime, MetaData, exc, make_url
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from dozemark.settings import Settings
+
+CONNECT_TIMEOUT_SEC = 5
+POOL_TIMEOUT_SEC = 10
+
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True)}
+
+
+def build_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+async def upsert_rows(session: AsyncSession, model: type[Base], rows: list[dict[str, Any]]) -> None:
+    """Insert `rows`. Where the primary key exists, overwrite only the columns that `rows` name."""
+    if not rows:
+        return
+    statement = insert(model)
+    key_names = [column.name for column in model.__table__.primary_key]
+    updates = {name: statement.excluded[name] for name in rows[0] if name not in key_names}
+    await session.execute(
+        statement.on_conflict_do_update(index_elements=key_names, set_=updates), rows
+    )
+
+
+class Database:
+    """The connection pool of one process.
+
+    `begin()` opens a session that commits on exit; `read()` opens one without a transaction.
+    Close a session before waiting on SMTP or a provider, so that a slow peer cannot exhaust
+    the pool.
+    """
+
+    def __init__(self, settings: Settings) -> None:
+        self._url = settings.database_url
+        self._engine = create_async_engine(
+            build_sqlalchemy_url(self._url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SEC,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            # The best search plan depends on the words, so statements are never prepared.
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "prepare_threshold": None},
+        )
+        self.begin = async_sessionmaker(self._engine, expire_on_commit=False).begin
+        self.read = async_sessionmaker(self._engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+    async def connect_unpooled(self) -> psycopg.AsyncConnection:
+        """Open a connection for state that must end with it: `LISTEN` and advisory locks."""
+        return await psycopg.AsyncConnection.connect(
+            self._url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC, keepalives_idle=60
+        )
+
+    async def aclose(self) -> None:
+        await self._engine.dispose()
