@@ -16,6 +16,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+DEFAULT_SYNC_REQUEST_INTERVAL_SEC = 5
 
 CollectionName = Annotated[str, Field(pattern=r"^[A-Za-z0-9][A-Za-z0-9_.-]*$")]
 
@@ -61,7 +62,7 @@ class Settings(DatabaseSettings):
         default=["librivoxaudio"], min_length=1
     )
     archive_grace_period_sec: NonNegativeFloat = 0.25
-    sync_request_interval_sec: NonNegativeFloat = 5
+    sync_request_interval_sec: NonNegativeFloat = DEFAULT_SYNC_REQUEST_INTERVAL_SEC
 
     @field_validator("secret_key")
     @classmethod
