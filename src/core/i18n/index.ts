@@ -1,0 +1,24 @@
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { en } from "./locales/en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof en;
+  }
+}
+
+/** Services translate through this instance; components call `useTranslation(namespace)`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en },
+  defaultNS: "common",
+  initAsync: false,
+  showSupportNotice: false,
+  // React Native renders strings as text, so HTML escaping would corrupt titles.
+  interpolation: { escapeValue: false },
+});

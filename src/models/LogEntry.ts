@@ -1,0 +1,5 @@
+export interface LogEntry {
+  at: string;
+  event: string;
+  detail: string;
+}

@@ -1,0 +1,1 @@
+export type PauseReason = "autoSleep" | "timer" | "speakerLost" | "user";

@@ -1,0 +1,7 @@
+export interface Progress {
+  bookId: string;
+  chapterId: string;
+  /** Absolute in the book. */
+  positionSec: number;
+  updatedAt: string;
+}
