@@ -1,0 +1,10 @@
+export const CREATE_DOWNLOADS: string[] = [
+  `CREATE TABLE downloadJobs (
+    id TEXT PRIMARY KEY NOT NULL,
+    bookId TEXT NOT NULL REFERENCES books (id) ON DELETE CASCADE,
+    url TEXT NOT NULL,
+    state TEXT NOT NULL,
+    bytes INTEGER NOT NULL,
+    error TEXT
+  )`,
+];
