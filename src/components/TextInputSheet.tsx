@@ -1,0 +1,97 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../theme/spacing";
+import { BottomSheet } from "./BottomSheet";
+import { Button } from "./Button";
+import { ScrollContent } from "./ScrollContent";
+import { Text } from "./Text";
+import { TextField } from "./TextField";
+
+interface TextInputSheetProps {
+  title: string;
+  subtitle?: string;
+  label: string;
+  initialText: string;
+  multiline?: boolean;
+  /** Returns the message to show, or null for valid text. */
+  validateText(text: string): string | null;
+  onSave(text: string): Promise<void>;
+  /** Called whenever the sheet closes, also after a save. */
+  onDismiss(): void;
+}
+
+/** Edits one text value. Typed text survives a failed save, and is discarded only after a question. */
+export function TextInputSheet({
+  title,
+  subtitle,
+  label,
+  initialText,
+  multiline,
+  validateText,
+  onSave,
+  onDismiss,
+}: TextInputSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+  const save = useMutation({
+    mutationFn: () => onSave(text),
+    onSuccess: () => onDismiss(),
+  });
+  const validationError = validateText(text);
+
+  function submitText(): void {
+    if (validationError === null && !save.isPending) {
+      save.mutate();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={
+        text === initialText ? onDismiss : () => setConfirmingDiscard(true)
+      }
+    >
+      <ScrollContent contentContainerStyle={styles.content}>
+        {subtitle !== undefined && (
+          <Text color="onSurfaceVariant">{subtitle}</Text>
+        )}
+        <TextField
+          autoFocus
+          label={label}
+          value={text}
+          multiline={multiline}
+          error={validationError ?? (save.isError ? t("actionFailed") : null)}
+          onChangeText={setText}
+          onSubmitEditing={submitText}
+        />
+        {isConfirmingDiscard && (
+          <Text role="alert" variant="titleSmall">
+            {t("unsavedChanges")}
+          </Text>
+        )}
+        <Button
+          label={t("actions.save")}
+          disabled={validationError !== null}
+          loading={save.isPending}
+          onPress={submitText}
+        />
+        {isConfirmingDiscard && (
+          <Button
+            variant="tonal"
+            label={t("actions.discard")}
+            onPress={onDismiss}
+          />
+        )}
+      </ScrollContent>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});
