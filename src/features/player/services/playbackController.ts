@@ -1,0 +1,182 @@
+import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { findChapterAt, getBookEndSec } from "../../../core/chapters";
+import type { EventEmitter } from "../../../core/eventEmitter";
+import { clampNumber } from "../../../core/math";
+import type { ServiceContext } from "../../../core/ServiceContext";
+import type { Chapter } from "../../../models/Chapter";
+import { loadedBookAtom, playbackStateAtom } from "../atoms/playerAtoms";
+import { type BookTransport, createBookTransport } from "./bookTransport";
+import type {
+  CommandOrigin,
+  PlaybackState,
+  PlayerEvents,
+  StopReason,
+} from "./PlayerService";
+import { getSmartRewindPositionSec } from "./smartRewind";
+
+/** The state machine of playback. Each transition is synchronous; only the audio follows later. */
+export interface PlaybackController {
+  transport: BookTransport;
+  getState(): PlaybackState;
+  startPlayback(origin: CommandOrigin | null): Promise<void>;
+  /** Stops playback, or cancels a pending resume. Otherwise it does nothing. */
+  stopPlayback(reason: StopReason): void;
+  seekToPosition(positionSec: number): Promise<void>;
+  /** Sets the state of a newly loaded book. */
+  resetPlayback(positionSec: number, isFinished: boolean): void;
+  setStopPosition(positionSec: number | null): void;
+}
+
+function isResumePending({ stopReason }: PlaybackState): boolean {
+  return stopReason === "interruption" || stopReason === "waitingForDownload";
+}
+
+export function createPlaybackController(
+  context: ServiceContext,
+  { emitEvent }: EventEmitter<PlayerEvents>,
+): PlaybackController {
+  const { store, logger } = context;
+  const { audioEngine, audioSession, clock } = context.platform;
+  const getState = (): PlaybackState => store.get(playbackStateAtom);
+  const getChapters = (): Chapter[] =>
+    store.get(loadedBookAtom)?.chapters ?? [];
+  let stopPositionSec: number | null = null;
+  /** Set only for a pause that smart rewind applies to. */
+  let pausedAtMs: number | null = null;
+
+  const transport = createBookTransport(audioEngine, {
+    getChapters,
+    onAdvance: handleAdvance,
+    onFileEnd() {
+      handleAdvance();
+      void renderAudio();
+    },
+    onFailure(error) {
+      logger.logError("playback.fileFailed", error);
+      stopPlayback("fileError");
+    },
+  });
+
+  const isAtBookEnd = (): boolean =>
+    transport.getPositionSec() >= getBookEndSec(getChapters());
+
+  function setStopReason(stopReason: StopReason | null): void {
+    store.set(playbackStateAtom, { isPlaying: false, stopReason });
+  }
+
+  function handleAdvance(): void {
+    if (
+      stopPositionSec !== null &&
+      transport.getPositionSec() >= stopPositionSec
+    ) {
+      transport.moveToPosition(stopPositionSec);
+      stopPositionSec = null;
+      stopPlayback(isAtBookEnd() ? "finished" : "timer");
+    } else {
+      emitEvent("positionChanged");
+    }
+  }
+
+  /** Brings the audio in line with the position, while the state is playing. */
+  async function renderAudio(): Promise<void> {
+    if (!getState().isPlaying) {
+      return;
+    }
+    try {
+      await audioSession.activateSession();
+    } catch (error) {
+      logger.logError("playback.activationFailed", error);
+      if (getState().isPlaying) {
+        stopPlayback("outputUnavailable");
+      }
+    }
+    if (!getState().isPlaying) {
+      return;
+    }
+    if (isAtBookEnd()) {
+      stopPlayback("finished");
+    } else if (
+      findChapterAt(getChapters(), transport.getPositionSec()).isAvailable
+    ) {
+      await transport.startRendering();
+    } else {
+      stopPlayback("waitingForDownload");
+    }
+  }
+
+  async function startPlayback(origin: CommandOrigin | null): Promise<void> {
+    const { isPlaying, stopReason } = getState();
+    if (isPlaying || stopReason === "finished" || getChapters().length === 0) {
+      return;
+    }
+    if (pausedAtMs !== null && store.get(settingsAtom).smartRewind) {
+      const positionSec = transport.getPositionSec();
+      const targetSec = getSmartRewindPositionSec(
+        getChapters(),
+        positionSec,
+        clock.getTimeMs() - pausedAtMs,
+      );
+      if (targetSec < positionSec) {
+        transport.moveToPosition(targetSec);
+      }
+    }
+    store.set(playbackStateAtom, { isPlaying: true, stopReason: null });
+    emitEvent("started", { origin });
+    await renderAudio();
+  }
+
+  function stopPlayback(reason: StopReason): void {
+    if (getState().isPlaying) {
+      transport.stopRendering();
+      pausedAtMs =
+        reason === "user" || reason === "interruption"
+          ? clock.getTimeMs()
+          : null;
+    } else if (
+      !isResumePending(getState()) ||
+      getState().stopReason === reason
+    ) {
+      return;
+    }
+    setStopReason(reason);
+    emitEvent("stopped", { reason });
+  }
+
+  async function seekToPosition(positionSec: number): Promise<void> {
+    const fromPositionSec = transport.getPositionSec();
+    const toPositionSec = clampNumber(
+      positionSec,
+      0,
+      getBookEndSec(getChapters()),
+    );
+    const { stopReason } = getState();
+    transport.moveToPosition(toPositionSec);
+    pausedAtMs = null;
+    stopPositionSec = null;
+    if (stopReason === "finished" || stopReason === "fileError") {
+      setStopReason(null);
+    }
+    emitEvent("seeked", { fromPositionSec, toPositionSec });
+    await (stopReason === "waitingForDownload"
+      ? startPlayback(null)
+      : renderAudio());
+  }
+
+  return {
+    transport,
+    getState,
+    startPlayback,
+    stopPlayback,
+    seekToPosition,
+    resetPlayback(positionSec, isFinished) {
+      transport.closeFile();
+      transport.moveToPosition(positionSec);
+      pausedAtMs = null;
+      stopPositionSec = null;
+      setStopReason(isFinished ? "finished" : null);
+    },
+    setStopPosition(positionSec) {
+      stopPositionSec = positionSec;
+    },
+  };
+}
