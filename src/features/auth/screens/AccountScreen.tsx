@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { StackScreen } from "../../../components/StackScreen";
+
+export function AccountScreen(): ReactElement {
+  return <StackScreen />;
+}
