@@ -1,0 +1,80 @@
+import { updateSettings } from "../../../../src/atoms/settingsAtoms";
+import {
+  addBook,
+  advanceSeconds,
+  launchApp,
+  launchPlayingApp,
+  relaunchApp,
+} from "../../../support/testApp";
+
+test("Pause while paused does not start playback", async () => {
+  const { player, platform } = await launchPlayingApp();
+  await player.pausePlayback();
+  await player.pausePlayback();
+  expect(platform.audioEngine.isPlaying()).toBe(false);
+});
+
+test("Play while playing does not pause", async () => {
+  const { player, platform } = await launchPlayingApp();
+  await player.startPlayback();
+  expect(platform.audioEngine.isPlaying()).toBe(true);
+});
+
+test("Pause cancels a Play whose book is still loading", async () => {
+  const app = await launchApp();
+  const { book } = await addBook(app);
+  await Promise.all([app.player.playBook(book.id), app.player.pausePlayback()]);
+  expect(app.platform.audioEngine.isPlaying()).toBe(false);
+});
+
+test("Play without a book does nothing", async () => {
+  const { player } = await launchApp();
+  await player.startPlayback();
+  expect(player.getPlaybackState().isPlaying).toBe(false);
+});
+
+test("rapid skips add up", async () => {
+  const { player } = await launchPlayingApp({ positionSec: 100 });
+  await Promise.all([player.skipBySeconds(30), player.skipBySeconds(30)]);
+  expect(player.getPositionSec()).toBe(160);
+});
+
+test("a skip stops at the start of the book", async () => {
+  const { player } = await launchPlayingApp({ positionSec: 10 });
+  await player.skipBySeconds(-30);
+  expect(player.getPositionSec()).toBe(0);
+});
+
+test("a book starts at the default speed", async () => {
+  const app = await launchApp();
+  await updateSettings(app.context, { defaultSpeed: 1.5 });
+  const { book } = await addBook(app);
+  await app.player.playBook(book.id);
+  await advanceSeconds(app, 10);
+  expect(app.player.getPositionSec()).toBe(15);
+});
+
+test("a book's speed survives a relaunch", async () => {
+  const app = await launchPlayingApp();
+  await app.player.setSpeed(2);
+  const { player } = await relaunchApp(app);
+  expect(player.getSpeed()).toBe(2);
+});
+
+test("a book's speed does not apply to another book", async () => {
+  const app = await launchPlayingApp();
+  await app.player.setSpeed(2);
+  const { book } = await addBook(app);
+  await app.player.playBook(book.id);
+  await advanceSeconds(app, 10);
+  expect(app.player.getPositionSec()).toBe(10);
+});
+
+test.each([
+  [0.1, 0.5],
+  [9, 3],
+])("a speed of %d is limited to %d", async (requestedSpeed, expectedSpeed) => {
+  const { player } = await launchPlayingApp();
+  await player.setSpeed(requestedSpeed);
+  expect(player.getSpeed()).toBe(expectedSpeed);
+});
