@@ -1,0 +1,43 @@
+import type { Platform } from "../../src/core/platform/Platform";
+import { createFakeDocumentPicker } from "../fakes/fakeDocumentPicker";
+import type { FileContent } from "../fakes/fakeFileSystem";
+import { createSharedFakes, type SharedFakes } from "../fakes/sharedFakes";
+import { createBrowserDownloader } from "./browserDownloader";
+import { selectBrowserFiles } from "./browserFilePicker";
+import { CssGradient } from "./CssGradient";
+import { createHtmlAudioEngine } from "./htmlAudioEngine";
+import { getObjectUrl } from "./objectUrls";
+import { createPersistentDatabase } from "./persistentDatabase";
+import { openPersistentStore } from "./persistentStore";
+import { createPreviewClock, type PreviewClock } from "./previewClock";
+
+export type PreviewPlatform = Platform & SharedFakes & { clock: PreviewClock };
+
+export async function createPreviewPlatform(): Promise<PreviewPlatform> {
+  const clock = createPreviewClock();
+  const files = await openPersistentStore<FileContent>("files");
+  const fakes = createSharedFakes(
+    clock,
+    files,
+    await openPersistentStore("secrets"),
+  );
+  const getFileUri = (path: string): string => getObjectUrl(files.get(path));
+
+  document.addEventListener("visibilitychange", () =>
+    fakes.appLifecycle.setForeground(!document.hidden),
+  );
+
+  return {
+    ...fakes,
+    clock,
+    audioEngine: createHtmlAudioEngine(clock, getFileUri),
+    database: await createPersistentDatabase(),
+    documentPicker: createFakeDocumentPicker(
+      fakes.fileSystem,
+      selectBrowserFiles,
+    ),
+    fileDownloader: createBrowserDownloader(fakes),
+    fileSystem: { ...fakes.fileSystem, getFileUri },
+    LinearGradient: CssGradient,
+  };
+}

@@ -1,0 +1,65 @@
+import { MS_PER_SECOND } from "../../src/core/time/constants";
+import { createFakeClock, type FakeClock } from "../fakes/fakeClock";
+
+const OFFSET_KEY = "clockOffsetMs";
+
+export interface PreviewClock extends FakeClock {
+  /** Stops following real time until the matching `releaseTime`. */
+  holdTime(): void;
+  releaseTime(): void;
+}
+
+/** Unlike a timeout, a message is not delayed by the browser. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
+
+/** Follows real time at an offset, which `setTime` and `advanceTime` change and a reload keeps. */
+export function createPreviewClock(): PreviewClock {
+  let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
+  let holdCount = 0;
+  const clock = createFakeClock(Date.now() + offsetMs, yieldToEventLoop);
+  const getTimeMs = (): number =>
+    holdCount > 0 ? clock.getTimeMs() : Date.now() + offsetMs;
+
+  function saveOffset(timeMs: number): void {
+    offsetMs = timeMs - Date.now();
+    localStorage.setItem(OFFSET_KEY, String(offsetMs));
+  }
+
+  function holdTime(): void {
+    clock.setTime(getTimeMs());
+    holdCount += 1;
+  }
+
+  function releaseTime(): void {
+    saveOffset(clock.getTimeMs());
+    holdCount -= 1;
+  }
+
+  setInterval(() => clock.setTime(getTimeMs()), MS_PER_SECOND);
+
+  return {
+    ...clock,
+    getTimeMs,
+    getUtcOffsetMin: (timeMs) => -new Date(timeMs).getTimezoneOffset(),
+    setTime(timeMs) {
+      saveOffset(timeMs);
+      clock.setTime(timeMs);
+    },
+    holdTime,
+    releaseTime,
+    async advanceTime(durationMs) {
+      holdTime();
+      await clock.advanceTime(durationMs);
+      releaseTime();
+    },
+  };
+}
