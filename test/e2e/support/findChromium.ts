@@ -1,0 +1,16 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns CHROMIUM_PATH or a browser on PATH. Undefined selects the one that Playwright installed. */
+export function findChromium() {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  return (
+    process.env.CHROMIUM_PATH ??
+    candidates.find((candidate) => existsSync(candidate))
+  );
+}

@@ -1,0 +1,26 @@
+import { expect, test as baseTest } from "@playwright/test";
+
+import { PreviewPage } from "./PreviewPage";
+
+export const test = baseTest.extend<{ app: PreviewPage }>({
+  /** A fresh install on a Friday evening. An uncaught exception or a console error fails the test. */
+  app: async ({ page }, provideFixture) => {
+    const errors: string[] = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => {
+      // The browser logs each HTTP error, also those that the app handles.
+      if (
+        message.type() === "error" &&
+        !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+      ) {
+        errors.push(message.text());
+      }
+    });
+
+    const app = new PreviewPage(page);
+    await app.launchApp();
+    await app.setTime("2027-01-08T22:41:00Z");
+    await provideFixture(app);
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,75 @@
+import path from "node:path";
+
+import type { Page } from "@playwright/test";
+
+import { test as baseTest } from "../../e2e/support/fixtures";
+
+const {
+  SCREENSHOT_DIRECTORY = "test-results/screenshots",
+  SCREENSHOT_SIZE = "390x844",
+  SCREENSHOT_TEXT_SCALE = "1",
+} = process.env;
+
+const [width, height] = SCREENSHOT_SIZE.split("x").map(Number);
+const SAFE_AREA_INSETS =
+  height > 700 ? { top: 47, bottom: 20 } : { top: 20, bottom: 0 };
+const TRANSITION_DURATION_MS = 350;
+
+/** Imitates the system's text size, with the limit that the app's Text component sets. */
+function scaleText(page: Page) {
+  return page.evaluate((requestedScale) => {
+    const MAX_SCALED_FONT_SIZE = 40;
+    for (const element of document.querySelectorAll<HTMLElement>(
+      "main :is([dir=auto], input, textarea):not([data-scaled])",
+    )) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      const isCoverText =
+        element.parentElement?.firstElementChild?.tagName === "svg" &&
+        element.closest("[aria-hidden]");
+      if (!isCoverText && !fontFamily.includes("MaterialDesignIcons")) {
+        const scale = Math.max(
+          1,
+          Math.min(requestedScale, MAX_SCALED_FONT_SIZE / parseFloat(fontSize)),
+        );
+        element.dataset.scaled = "true";
+        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      }
+    }
+  }, Number(SCREENSHOT_TEXT_SCALE));
+}
+
+export const test = baseTest.extend<{
+  captureScreen: (name: string) => Promise<void>;
+}>({
+  viewport: { width, height },
+
+  page: async ({ page }, provideFixture) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: SAFE_AREA_INSETS,
+    });
+    await provideFixture(page);
+  },
+
+  /** Writes `<name>-light.png` and `<name>-dark.png`, where `name` is `<screen>-<state>`. */
+  captureScreen: async ({ app: { page } }, provideFixture) => {
+    await provideFixture(async (name) => {
+      // Holds the clock, so that a toast does not expire between the two captures.
+      await page.evaluate(() => window.preview.platform.clock.holdTime());
+      for (const colorScheme of ["light", "dark"] as const) {
+        await page.evaluate(
+          (appearance) => window.preview.updateSettings({ appearance }),
+          colorScheme,
+        );
+        await scaleText(page);
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
+        await page.screenshot({
+          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`),
+          style: ".panel-toggle { display: none }",
+        });
+      }
+      await page.evaluate(() => window.preview.platform.clock.releaseTime());
+    });
+  },
+});
