@@ -5,6 +5,7 @@ import discover from "./discover.json";
 import downloads from "./downloads.json";
 import fileImport from "./import.json";
 import library from "./library.json";
+import night from "./night.json";
 import player from "./player.json";
 import settings from "./settings.json";
 import sleep from "./sleep.json";
@@ -21,6 +22,7 @@ export const en = {
   downloads,
   import: fileImport,
   library,
+  night,
   player,
   settings,
   sleep,
