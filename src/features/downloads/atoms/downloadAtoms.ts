@@ -1,0 +1,15 @@
+import { atom } from "jotai";
+
+import { createServiceAtom } from "../../../atoms/serviceAtoms";
+import type {
+  BookDownload,
+  DownloadService,
+} from "../services/DownloadService";
+
+export const downloadServiceAtom =
+  createServiceAtom<DownloadService>("DownloadService");
+
+/** The books that have sections left to download, by book id. */
+export const bookDownloadsAtom = atom<ReadonlyMap<string, BookDownload>>(
+  new Map(),
+);

@@ -1,0 +1,56 @@
+import type { components } from "../../../core/api/generated/schema";
+import type { EventSource } from "../../../core/eventEmitter";
+import type {
+  DownloadError,
+  DownloadJobState,
+} from "../../../models/DownloadJob";
+
+export type DownloadableBook = Pick<
+  components["schemas"]["CatalogBook"],
+  "source" | "id" | "title" | "author" | "coverUrl" | "sections"
+>;
+
+/** The state of a book that has sections left to download. */
+export interface BookDownload {
+  bookId: string;
+  /** By chapter index. */
+  sectionStates: DownloadJobState[];
+  doneSectionCount: number;
+  receivedBytes: number;
+  totalBytes: number;
+  /** Whether a section is queued or downloading. The other sections continue after one has failed. */
+  isActive: boolean;
+  /** Null unless a section has failed. */
+  error: DownloadError | null;
+}
+
+export interface TimelineChange {
+  bookId: string;
+  /** Converts a position from before the change to the position of the same audio. */
+  mapPosition(positionSec: number): number;
+}
+
+export interface DownloadEvents {
+  /** A measured duration replaced the catalog's. The database and the player already use it. */
+  timelineChanged: TimelineChange;
+}
+
+export interface DownloadService extends EventSource<DownloadEvents> {
+  /**
+   * Adds `catalogBook` to the library and queues its files. Does nothing when it is already there.
+   * Rejects with DiskFullError, and adds nothing, when the book does not fit.
+   */
+  downloadBook(catalogBook: DownloadableBook): Promise<void>;
+  /** Queues the book's failed and canceled jobs again. */
+  retryDownload(bookId: string): Promise<void>;
+  /** Stops the download and keeps the finished sections. A book with none leaves the library. */
+  cancelDownload(bookId: string): Promise<void>;
+  /**
+   * Stops the book's transfers, then runs `deleteBook`, which must delete the book's row. No job
+   * writes to the book meanwhile. If the row still exists afterwards, the download continues.
+   */
+  discardDownload(
+    bookId: string,
+    deleteBook: () => Promise<void>,
+  ): Promise<void>;
+}
