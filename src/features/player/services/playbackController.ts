@@ -14,6 +14,9 @@ import type {
 } from "./PlayerService";
 import { getSmartRewindPositionSec } from "./smartRewind";
 
+/** A fade runs on the clock, so it may end just before the audio reaches the stop position. */
+const STOP_POSITION_TOLERANCE_SEC = 3;
+
 /** The state machine of playback. Each transition is synchronous; only the audio follows later. */
 export interface PlaybackController {
   transport: BookTransport;
@@ -69,9 +72,7 @@ export function createPlaybackController(
       stopPositionSec !== null &&
       transport.getPositionSec() >= stopPositionSec
     ) {
-      transport.moveToPosition(stopPositionSec);
-      stopPositionSec = null;
-      stopPlayback(isAtBookEnd() ? "finished" : "timer");
+      stopPlayback("timer");
     } else {
       emitEvent("positionChanged");
     }
@@ -125,7 +126,26 @@ export function createPlaybackController(
     await renderAudio();
   }
 
-  function stopPlayback(reason: StopReason): void {
+  /** Moves onto the stop position if playback has reached it, or nearly. */
+  function snapToStopPosition(): void {
+    if (
+      stopPositionSec !== null &&
+      stopPositionSec - transport.getPositionSec() <=
+        STOP_POSITION_TOLERANCE_SEC
+    ) {
+      transport.moveToPosition(stopPositionSec);
+      stopPositionSec = null;
+    }
+  }
+
+  function stopPlayback(requestedReason: StopReason): void {
+    if (requestedReason === "timer") {
+      snapToStopPosition();
+    }
+    const reason =
+      requestedReason === "timer" && isAtBookEnd()
+        ? "finished"
+        : requestedReason;
     if (getState().isPlaying) {
       transport.stopRendering();
       pausedAtMs =
