@@ -1,0 +1,81 @@
+import { createFakeFileSystem } from "../../../dev/fakes/fakeFileSystem";
+import {
+  readAudioMetadata,
+  UnreadableAudioError,
+} from "../../../src/core/audio/audioMetadata";
+import { readAudioFixture } from "../../support/audioFixtures";
+
+const PATH = "audio.tmp";
+
+function storeContent(content: Uint8Array) {
+  return createFakeFileSystem(new Map([[PATH, content]]));
+}
+
+function readFixtureMetadata(fixtureName: string) {
+  return readAudioMetadata(storeContent(readAudioFixture(fixtureName)), PATH);
+}
+
+it.each([
+  ["untagged.mp3", "mp3"],
+  ["untagged.m4b", "m4a"],
+  ["untagged.aac", "aac"],
+  ["untagged.flac", "flac"],
+  ["untagged.wav", "wav"],
+  ["untagged.ogg", "ogg"],
+  ["untagged.opus", "opus"],
+])("identifies the content of %s as .%s", async (fixtureName, extension) => {
+  expect(await readFixtureMetadata(fixtureName)).toMatchObject({ extension });
+});
+
+it("reads the tags", async () => {
+  expect(await readFixtureMetadata("album-track-2.mp3")).toMatchObject({
+    title: "Tale 2",
+    album: "River Tales",
+    artist: "Noel Avery",
+    albumArtist: "",
+    trackNumber: 2,
+    discNumber: null,
+  });
+});
+
+it("reads the markers in seconds", async () => {
+  const { markers } = await readFixtureMetadata("twelve-chapters.m4b");
+
+  expect(markers.at(-1)).toEqual({ title: "Night 12", startSec: 22 });
+});
+
+it("reads the cover", async () => {
+  const { cover } = await readFixtureMetadata("twelve-chapters.m4b");
+
+  expect(cover?.extension).toBe("jpeg");
+});
+
+it.each([
+  ["WMA", readAudioFixture("untagged.wma")],
+  ["an encrypted M4B", readAudioFixture("encrypted.m4b")],
+  ["a truncated M4B", readAudioFixture("twelve-chapters.m4b").slice(0, 4000)],
+  ["an empty file", new Uint8Array()],
+  ["an HTML page", new TextEncoder().encode("<html>Not found</html>")],
+])("rejects %s", async (_description, content) => {
+  await expect(readAudioMetadata(storeContent(content), PATH)).rejects.toThrow(
+    UnreadableAudioError,
+  );
+});
+
+it.each(["twelve-chapters.m4b", "untagged.aac"])(
+  "rejects with the original error when the last read of %s fails",
+  async (fixtureName) => {
+    const fileSystem = storeContent(readAudioFixture(fixtureName));
+    const readBytes = jest.fn(fileSystem.readBytes);
+    await readAudioMetadata({ ...fileSystem, readBytes }, PATH);
+    const readError = new Error("EIO");
+    readBytes.mock.calls
+      .slice(1)
+      .forEach(() => readBytes.mockImplementationOnce(fileSystem.readBytes));
+    readBytes.mockRejectedValueOnce(readError);
+
+    await expect(
+      readAudioMetadata({ ...fileSystem, readBytes }, PATH),
+    ).rejects.toBe(readError);
+  },
+);
