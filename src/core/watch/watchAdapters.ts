@@ -1,0 +1,165 @@
+import { createEventEmitter, type EventEmitter } from "../eventEmitter";
+import type { Clock } from "../platform/Clock";
+import type { HeartRateSourceEvents } from "../platform/HeartRateSource";
+import type { Platform } from "../platform/Platform";
+import type {
+  WatchConnectionEvents,
+  WatchStatus,
+} from "../platform/WatchConnection";
+import { formatTimestamp } from "../time/timestamps";
+import { createCommandFilter } from "./commandFilter";
+import {
+  decodeWatchMessage,
+  encodePhoneState,
+  type SampleBatch,
+  type WatchDisplay,
+  type WatchReport,
+} from "./messages";
+import {
+  type ConnectionState,
+  deriveWatchStatus,
+  isWatchMeasuring,
+} from "./watchStatus";
+import type { WatchTransport } from "./WatchTransport";
+
+export type WatchAdapters = Pick<
+  Platform,
+  "watchConnection" | "heartRateSource"
+>;
+
+function emitSamples(
+  { emitEvent }: EventEmitter<HeartRateSourceEvents>,
+  { heartRate, motion }: SampleBatch,
+): void {
+  // Motion goes first, because it can veto a detection that a heart-rate sample would complete.
+  for (const { atMs, peakDeviationG } of motion) {
+    emitEvent("motion", { at: formatTimestamp(atMs), peakDeviationG });
+  }
+  for (const { atMs, bpm } of heartRate) {
+    emitEvent("heartRate", { at: formatTimestamp(atMs), bpm });
+  }
+}
+
+/** The phone's side of docs/watch-protocol.md. It keeps no state that must outlive the process. */
+export function createWatchAdapters(
+  transport: WatchTransport,
+  clock: Clock,
+): WatchAdapters {
+  const events = createEventEmitter<WatchConnectionEvents>();
+  const sampleEvents = createEventEmitter<HeartRateSourceEvents>();
+  const acceptCommand = createCommandFilter(clock);
+  const state: ConnectionState = {
+    linkStatus: "notPaired",
+    isVersionSupported: true,
+    sensorStatus: "idle",
+    lastReportAtMs: -Infinity,
+    reportsExpectedSinceMs: null,
+  };
+  let status: WatchStatus = state.linkStatus;
+  let display: WatchDisplay | null = null;
+  let shouldMeasure = false;
+  let isOpen = false;
+
+  function sendState(acknowledgedBatchNumber: number | null = null): void {
+    if (isOpen && display) {
+      transport.sendMessage(
+        encodePhoneState({
+          ...display,
+          sentAtMs: Math.floor(clock.getTimeMs()),
+          shouldMeasure,
+          acknowledgedBatchNumber,
+        }),
+      );
+    }
+  }
+
+  /** Launches once per start of playback or reconnect, because a launch can light the watch's screen. */
+  function launchAppIfNeeded(): void {
+    const isNightPlaying = shouldMeasure && display?.playback?.isPlaying;
+    if (!isNightPlaying || state.linkStatus !== "connected") {
+      state.reportsExpectedSinceMs = null;
+    } else if (state.reportsExpectedSinceMs === null) {
+      state.reportsExpectedSinceMs = clock.getTimeMs();
+      if (!isWatchMeasuring(state, clock.getTimeMs())) {
+        transport
+          .launchWatchApp()
+          .catch(() => events.emitEvent("failed", "launchRefused"));
+      }
+    }
+  }
+
+  function updateState(changes?: Partial<ConnectionState>): void {
+    Object.assign(state, changes);
+    launchAppIfNeeded();
+    const previousStatus = status;
+    status = deriveWatchStatus(state, clock.getTimeMs());
+    if (status !== previousStatus) {
+      events.emitEvent("statusChanged", status);
+    }
+  }
+
+  function handleReport({ sensorStatus, batches }: WatchReport): void {
+    updateState({ sensorStatus, lastReportAtMs: clock.getTimeMs() });
+    batches.forEach((batch) => emitSamples(sampleEvents, batch));
+    sendState(batches.at(-1)?.number);
+  }
+
+  function handleMessage(text: string): void {
+    const message = decodeWatchMessage(text);
+    // A message that started the process arrives before the link status.
+    state.linkStatus = "connected";
+    state.isVersionSupported = message.type !== "unsupportedVersion";
+    if (message.type === "report") {
+      handleReport(message);
+      return;
+    }
+
+    updateState();
+    if (message.type !== "command") {
+      events.emitEvent("failed", message.type);
+    } else if (acceptCommand(message.issuedAtMs)) {
+      events.emitEvent("command", message.command);
+    } else {
+      events.emitEvent("failed", "staleCommand");
+    }
+    sendState();
+  }
+
+  function setShouldMeasure(value: boolean): void {
+    if (value !== shouldMeasure) {
+      shouldMeasure = value;
+      sendState();
+      updateState();
+    }
+  }
+
+  transport.addListener("message", handleMessage);
+  transport.addListener("linkStatusChanged", (linkStatus) => {
+    sendState();
+    updateState({ linkStatus });
+  });
+  clock.addListener("tick", () => updateState());
+
+  return {
+    heartRateSource: {
+      addListener: sampleEvents.addListener,
+      startMeasurement: () => setShouldMeasure(true),
+      stopMeasurement: () => setShouldMeasure(false),
+    },
+    watchConnection: {
+      addListener: events.addListener,
+      getStatus: () => status,
+      updateDisplay(nextDisplay) {
+        if (JSON.stringify(nextDisplay) !== JSON.stringify(display)) {
+          display = nextDisplay;
+          sendState();
+          updateState();
+        }
+      },
+      openConnection() {
+        isOpen = true;
+        transport.startListening();
+      },
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { WatchStatus } from "../platform/WatchConnection";
+import type { WatchReport } from "./messages";
+import type { LinkStatus } from "./WatchTransport";
+
+/** A measuring watch reports every 10 s. */
+const REPORT_TIMEOUT_MS = 45_000;
+
+export interface ConnectionState {
+  linkStatus: LinkStatus;
+  isVersionSupported: boolean;
+  sensorStatus: WatchReport["sensorStatus"];
+  lastReportAtMs: number;
+  /** Null unless a night is playing and the link is connected. */
+  reportsExpectedSinceMs: number | null;
+}
+
+export function isWatchMeasuring(
+  { sensorStatus, lastReportAtMs }: ConnectionState,
+  timeMs: number,
+): boolean {
+  return (
+    sensorStatus === "measuring" && timeMs - lastReportAtMs < REPORT_TIMEOUT_MS
+  );
+}
+
+export function deriveWatchStatus(
+  state: ConnectionState,
+  timeMs: number,
+): WatchStatus {
+  if (state.linkStatus !== "connected") {
+    return state.linkStatus;
+  }
+  if (!state.isVersionSupported) {
+    return "appNotInstalled";
+  }
+  if (state.sensorStatus === "permissionDenied") {
+    return "permissionDenied";
+  }
+  // iOS cannot tell a closed watch app from a watch out of range, so only missing reports show the latter.
+  const waitingSinceMs = Math.max(
+    state.reportsExpectedSinceMs ?? timeMs,
+    state.lastReportAtMs,
+  );
+  return timeMs - waitingSinceMs < REPORT_TIMEOUT_MS
+    ? "connected"
+    : "unreachable";
+}
