@@ -1,4 +1,5 @@
 import type { Platform } from "../../src/core/platform/Platform";
+import { createFakeBilling, type FakeBilling } from "../fakes/fakeBilling";
 import { createFakeDocumentPicker } from "../fakes/fakeDocumentPicker";
 import type { FileContent } from "../fakes/fakeFileSystem";
 import { createSharedFakes, type SharedFakes } from "../fakes/sharedFakes";
@@ -9,9 +10,12 @@ import { createHtmlAudioEngine } from "./htmlAudioEngine";
 import { getObjectUrl } from "./objectUrls";
 import { createPersistentDatabase } from "./persistentDatabase";
 import { openPersistentStore } from "./persistentStore";
+import { createPreviewApiTransport } from "./previewApiTransport";
 import { createPreviewClock, type PreviewClock } from "./previewClock";
 
-export type PreviewPlatform = Platform & SharedFakes & { clock: PreviewClock };
+export type PreviewPlatform = Platform &
+  SharedFakes &
+  FakeBilling & { clock: PreviewClock };
 
 export async function createPreviewPlatform(): Promise<PreviewPlatform> {
   const clock = createPreviewClock();
@@ -29,6 +33,8 @@ export async function createPreviewPlatform(): Promise<PreviewPlatform> {
 
   return {
     ...fakes,
+    ...createFakeBilling(clock, fakes.secureStorage),
+    apiTransport: createPreviewApiTransport(fakes.networkMonitor),
     clock,
     audioEngine: createHtmlAudioEngine(clock, getFileUri),
     database: await createPersistentDatabase(),

@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers";
 import { View } from "react-native";
 
 import { createFakeAudioEngine } from "../../dev/fakes/fakeAudioEngine";
+import { createFakeBilling } from "../../dev/fakes/fakeBilling";
 import { createFakeClock } from "../../dev/fakes/fakeClock";
 import { createFakeDatabase } from "../../dev/fakes/fakeDatabase";
 import {
@@ -11,6 +12,11 @@ import {
 } from "../../dev/fakes/fakeDocumentPicker";
 import { createFakeFileDownloader } from "../../dev/fakes/fakeFileDownloader";
 import type { FileContent } from "../../dev/fakes/fakeFileSystem";
+import { createFakeServer } from "../../dev/fakes/server/fakeServer";
+import {
+  createServerState,
+  type ServerState,
+} from "../../dev/fakes/server/serverState";
 import { createSharedFakes } from "../../dev/fakes/sharedFakes";
 
 /** A Thursday evening. The fake clock's zone is UTC. */
@@ -22,6 +28,7 @@ export interface DeviceState {
   databaseContent?: Uint8Array;
   files?: Map<string, FileContent>;
   secrets?: Map<string, string>;
+  serverState?: ServerState;
 }
 
 export type TestPlatform = ReturnType<typeof createTestPlatform>;
@@ -36,9 +43,11 @@ export function createTestPlatform({
   databaseContent,
   files = new Map(),
   secrets = new Map(),
+  serverState = createServerState(),
 }: DeviceState = {}) {
   const clock = createFakeClock(timeMs, flushPromises);
   const fakes = createSharedFakes(clock, files, secrets);
+  const server = createFakeServer(serverState, clock, fakes.networkMonitor);
   const onCommit = jest.fn();
   const database = createFakeDatabase(databaseContent, onCommit);
   const selectFiles = jest.fn(async (): Promise<SelectedFile[]> => []);
@@ -55,6 +64,8 @@ export function createTestPlatform({
 
   return {
     ...fakes,
+    ...createFakeBilling(clock, fakes.secureStorage),
+    apiTransport: server,
     database,
     audioEngine: createFakeAudioEngine(clock, getFileDurationSec),
     documentPicker: createFakeDocumentPicker(fakes.fileSystem, selectFiles),
@@ -63,6 +74,7 @@ export function createTestPlatform({
       fakes.networkMonitor,
     ),
     LinearGradient: View,
+    server,
     /** The system's file dialog. */
     selectFiles,
     /** Called after each database commit. */
@@ -72,6 +84,7 @@ export function createTestPlatform({
       databaseContent: database.exportContent(),
       files: new Map(files),
       secrets: new Map(secrets),
+      serverState,
     }),
   };
 }

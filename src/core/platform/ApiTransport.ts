@@ -9,6 +9,7 @@ export interface SocketHandlers {
 
 export interface Socket {
   sendText(text: string): void;
+  /** No handler is called afterwards. */
   closeSocket(): void;
 }
 

@@ -1,9 +1,12 @@
 import type { ComponentType } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
+import type { ApiClient } from "../api/apiClient";
+import type { ApiTransport } from "./ApiTransport";
 import type { AppLifecycle } from "./AppLifecycle";
 import type { AudioEngine } from "./AudioEngine";
 import type { AudioSession } from "./AudioSession";
+import type { Billing } from "./Billing";
 import type { Clock } from "./Clock";
 import type { Database } from "./Database";
 import type { Display } from "./Display";
@@ -25,6 +28,7 @@ export interface LinearGradientProps {
 
 /** Everything the app needs from its host. The entry point passes it in. */
 export interface Platform {
+  apiTransport: ApiTransport;
   appLifecycle: AppLifecycle;
   audioEngine: AudioEngine;
   audioSession: AudioSession;
@@ -40,5 +44,7 @@ export interface Platform {
   notificationScheduler: NotificationScheduler;
   secureStorage: SecureStorage;
   watchConnection: WatchConnection;
+  /** A factory, because Billing calls the server as the signed-in listener. */
+  createBilling(apiClient: ApiClient): Billing;
   LinearGradient: ComponentType<LinearGradientProps>;
 }
