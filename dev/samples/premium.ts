@@ -1,9 +1,17 @@
 import type { Runtime } from "../../src/app/runtimeLoader";
 import { isPremiumAtom } from "../../src/atoms/premiumAtoms";
+import { subscriptionServiceAtom } from "../../src/features/subscription/atoms/subscriptionAtoms";
+import { setPremiumOverride } from "../fakes/fakeBilling";
 
+/** Switches Premium with no account and no server. It survives a relaunch. */
 export async function setPremium(
-  { context }: Runtime,
+  runtime: Runtime,
   isPremium: boolean,
 ): Promise<void> {
-  context.store.set(isPremiumAtom, isPremium);
+  const { platform, store } = runtime.context;
+  await setPremiumOverride(platform.secureStorage, isPremium);
+  if ("subscription" in runtime) {
+    await store.get(subscriptionServiceAtom).refreshEntitlement();
+  }
+  store.set(isPremiumAtom, isPremium);
 }

@@ -1,0 +1,41 @@
+import { hasErrorCode } from "../../../core/api/ApiError";
+import type { ServiceContext } from "../../../core/ServiceContext";
+import { MS_PER_HOUR } from "../../../core/time/constants";
+import type { AuthService } from "../../auth/services/AuthService";
+import { startLiveUpdates } from "./liveUpdates";
+
+const CHECK_INTERVAL_MS = 6 * MS_PER_HOUR;
+
+/** Calls `refreshEntitlement` now, periodically, and whenever its result may have changed. */
+export function startEntitlementChecks(
+  context: ServiceContext,
+  auth: AuthService,
+  refreshEntitlement: () => Promise<void>,
+): void {
+  const { appLifecycle, clock, networkMonitor } = context.platform;
+  let nextCheckAtMs = 0;
+
+  function checkEntitlement(): void {
+    nextCheckAtMs = clock.getTimeMs() + CHECK_INTERVAL_MS;
+    refreshEntitlement().catch((error: unknown) => {
+      if (networkMonitor.isOnline() && !hasErrorCode(error, "unauthorized")) {
+        context.logger.logError("entitlement.checkFailed", error);
+      }
+    });
+  }
+
+  clock.addListener("tick", () => {
+    if (clock.getTimeMs() >= nextCheckAtMs) {
+      checkEntitlement();
+    }
+  });
+  networkMonitor.addListener("connectivityChanged", ({ isOnline }) => {
+    if (isOnline) {
+      checkEntitlement();
+    }
+  });
+  appLifecycle.addListener("enteredForeground", checkEntitlement);
+  auth.addListener("sessionChanged", checkEntitlement);
+  startLiveUpdates(context, auth, checkEntitlement);
+  checkEntitlement();
+}
