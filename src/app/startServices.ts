@@ -1,12 +1,18 @@
 import type { ServiceContext } from "../core/ServiceContext";
+import type { AuthService } from "../features/auth/services/AuthService";
+import { startAuthService } from "../features/auth/services/startAuthService";
 import type { PlayerService } from "../features/player/services/PlayerService";
 import { startPlayerService } from "../features/player/services/startPlayerService";
+import { startSubscriptionService } from "../features/subscription/services/startSubscriptionService";
+import type { SubscriptionService } from "../features/subscription/services/SubscriptionService";
 import { startTimerService } from "../features/timer/services/startTimerService";
 import type { TimerService } from "../features/timer/services/TimerService";
 
 export interface Services {
   player: PlayerService;
   timer: TimerService;
+  auth: AuthService;
+  subscription: SubscriptionService;
 }
 
 /** Starts each service after those that it depends on. */
@@ -15,5 +21,7 @@ export async function startServices(
 ): Promise<Services> {
   const player = await startPlayerService(context);
   const timer = startTimerService(context, player);
-  return { player, timer };
+  const auth = await startAuthService(context);
+  const subscription = await startSubscriptionService(context, auth);
+  return { player, timer, auth, subscription };
 }
