@@ -6,6 +6,8 @@ import type {
 
 export interface FakeNetworkMonitor extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
+  /** Read by the preview's downloader. */
+  conditions: { isSlow: boolean; dropsConnections: boolean };
 }
 
 export function createFakeNetworkMonitor(): FakeNetworkMonitor {
@@ -14,6 +16,7 @@ export function createFakeNetworkMonitor(): FakeNetworkMonitor {
 
   return {
     addListener,
+    conditions: { isSlow: false, dropsConnections: false },
     isOnline: () => isOnline,
     setOnline(value) {
       isOnline = value;

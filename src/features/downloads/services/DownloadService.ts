@@ -4,6 +4,7 @@ import type {
   DownloadError,
   DownloadJobState,
 } from "../../../models/DownloadJob";
+import type { TimelineChange } from "../../../models/TimelineChange";
 
 export type DownloadableBook = Pick<
   components["schemas"]["CatalogBook"],
@@ -22,12 +23,6 @@ export interface BookDownload {
   isActive: boolean;
   /** Null unless a section has failed. */
   error: DownloadError | null;
-}
-
-export interface TimelineChange {
-  bookId: string;
-  /** Converts a position from before the change to the position of the same audio. */
-  mapPosition(positionSec: number): number;
 }
 
 export interface DownloadEvents {
