@@ -13,6 +13,7 @@ export const CREATE_LIBRARY: string[] = [
     finishedAt TEXT,
     UNIQUE (source, sourceId)
   )`,
+  "CREATE INDEX booksByActivity ON books (COALESCE(lastPlayedAt, createdAt) DESC)",
 
   `CREATE TABLE chapters (
     id TEXT PRIMARY KEY NOT NULL,

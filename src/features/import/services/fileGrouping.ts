@@ -1,0 +1,66 @@
+import type { AudioMetadata } from "../../../core/audio/audioMetadata";
+import { normalizeTitle } from "../../../core/bookTitles";
+
+/** A picked file that was copied to `stagingPath` and parsed. */
+export interface StagedFile extends Omit<AudioMetadata, "cover"> {
+  name: string;
+  stagingPath: string;
+}
+
+/** Matches ", Part 2", " - Disc 2" and " (CD 2 of 3)". */
+const PART_SUFFIX_PATTERN =
+  /[\s,:([–—-]+(?:part|disc|cd)\s*(\d+)(?:\s*of\s*\d+)?[)\]]?$/i;
+
+const NATURAL_ORDER = new Intl.Collator("en", { numeric: true });
+
+export function removeExtension(fileName: string): string {
+  return fileName.replace(/(.)\.[a-z\d]{2,4}$/i, "$1");
+}
+
+export function parseAlbum(albumTag: string): {
+  title: string;
+  partNumber: number;
+} {
+  const album = normalizeTitle(albumTag);
+  const suffix = PART_SUFFIX_PATTERN.exec(album);
+  return {
+    title: album.slice(0, suffix?.index),
+    partNumber: Number(suffix?.[1] ?? 1),
+  };
+}
+
+function isM4b({ extension, name, markers }: StagedFile): boolean {
+  return extension === "m4a" && (/\.m4b$/i.test(name) || markers.length > 1);
+}
+
+/** Files with the same key are one book. */
+export function getGroupKey(file: StagedFile): string {
+  const album = parseAlbum(file.album).title.toLowerCase();
+  return album === "" && isM4b(file)
+    ? `file:${file.stagingPath}`
+    : `album:${album}`;
+}
+
+export function compareFileNames(
+  first: { name: string },
+  second: { name: string },
+): number {
+  return NATURAL_ORDER.compare(
+    removeExtension(first.name),
+    removeExtension(second.name),
+  );
+}
+
+/** Returns one book's files in playback order. */
+export function sortBookFiles(files: StagedFile[]): StagedFile[] {
+  const getTrackNumber = ({ trackNumber }: StagedFile): number =>
+    trackNumber ?? Number.MAX_SAFE_INTEGER;
+  return [...files].sort(
+    (first, second) =>
+      parseAlbum(first.album).partNumber -
+        parseAlbum(second.album).partNumber ||
+      (first.discNumber ?? 1) - (second.discNumber ?? 1) ||
+      getTrackNumber(first) - getTrackNumber(second) ||
+      compareFileNames(first, second),
+  );
+}
