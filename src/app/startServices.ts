@@ -1,6 +1,8 @@
 import type { ServiceContext } from "../core/ServiceContext";
 import type { AuthService } from "../features/auth/services/AuthService";
 import { startAuthService } from "../features/auth/services/startAuthService";
+import type { DownloadService } from "../features/downloads/services/DownloadService";
+import { startDownloadService } from "../features/downloads/services/startDownloadService";
 import type { PlayerService } from "../features/player/services/PlayerService";
 import { startPlayerService } from "../features/player/services/startPlayerService";
 import { startSubscriptionService } from "../features/subscription/services/startSubscriptionService";
@@ -13,6 +15,7 @@ export interface Services {
   timer: TimerService;
   auth: AuthService;
   subscription: SubscriptionService;
+  downloads: DownloadService;
 }
 
 /** Starts each service after those that it depends on. */
@@ -23,5 +26,6 @@ export async function startServices(
   const timer = startTimerService(context, player);
   const auth = await startAuthService(context);
   const subscription = await startSubscriptionService(context, auth);
-  return { player, timer, auth, subscription };
+  const downloads = await startDownloadService(context, player);
+  return { player, timer, auth, subscription, downloads };
 }

@@ -1,12 +1,9 @@
-import { settingsAtom, updateSettings } from "../../../atoms/settingsAtoms";
-import { showToast } from "../../../atoms/toastAtoms";
+import { updateSettings } from "../../../atoms/settingsAtoms";
 import { findLatestProgress } from "../../../core/database/repositories/progressRepository";
 import { createEventEmitter } from "../../../core/eventEmitter";
-import { i18n } from "../../../core/i18n";
 import { clampNumber } from "../../../core/math";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { createTaskQueue } from "../../../core/taskQueue";
-import { formatDuration } from "../../../core/time/formatting";
 import type { BookWithChapters } from "../../../models/Book";
 import { MIN_VOLUME_DB } from "../../../models/Settings";
 import {
@@ -16,6 +13,7 @@ import {
 } from "../atoms/playerAtoms";
 import { createBookLoader } from "./bookLoader";
 import { startInterruptionHandling } from "./interruptionHandling";
+import { offerJumpUndo } from "./jumpUndo";
 import { createPlaybackController } from "./playbackController";
 import type {
   CommandOrigin,
@@ -23,7 +21,7 @@ import type {
   PlayerService,
   StopReason,
 } from "./PlayerService";
-import { recordPosition, startSessionRecording } from "./positionHistory";
+import { startSessionRecording } from "./positionHistory";
 import { startPositionPublishing } from "./positionPublishing";
 import { startProgressSaving } from "./progressSaving";
 import { startRemoteControl } from "./remoteControl";
@@ -78,26 +76,8 @@ export async function startPlayerService(
     });
   }
 
-  function jumpToPosition(bookId: string, positionSec: number): Promise<void> {
-    const originSec = player.getPositionSec();
-    const distanceSec = Math.abs(positionSec - originSec);
-    if (distanceSec > store.get(settingsAtom).skipSec) {
-      recordPosition(context, player, "jumpOrigin");
-      showToast(context, {
-        message: i18n.t(
-          positionSec > originSec
-            ? "player:jumpedForward"
-            : "player:jumpedBack",
-          {
-            duration: formatDuration(distanceSec),
-          },
-        ),
-        action: {
-          label: i18n.t("actions.undo"),
-          onPress: () => player.restorePosition(bookId, originSec),
-        },
-      });
-    }
+  function jumpToPosition(positionSec: number): Promise<void> {
+    offerJumpUndo(context, player, positionSec);
     return controller.seekToPosition(positionSec);
   }
 
@@ -119,7 +99,7 @@ export async function startPlayerService(
       enqueuePlay("screen", async () => {
         await loader.loadBook(bookId);
         if (positionSec !== undefined) {
-          await jumpToPosition(bookId, positionSec);
+          await jumpToPosition(positionSec);
         }
       }),
 
@@ -134,8 +114,8 @@ export async function startPlayerService(
       ),
 
     seekToPosition: (positionSec, origin = "screen") =>
-      enqueueBookCommand({ type: "seek", origin }, ({ book }) =>
-        jumpToPosition(book.id, positionSec),
+      enqueueBookCommand({ type: "seek", origin }, () =>
+        jumpToPosition(positionSec),
       ),
 
     restorePosition(bookId, positionSec) {
