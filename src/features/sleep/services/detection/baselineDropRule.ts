@@ -1,0 +1,60 @@
+import { MS_PER_MINUTE } from "../../../../core/time/constants";
+import { calculateMean, calculateMedian } from "../statistics";
+import { type Epoch, hasMovement, isMinuteEnd } from "./epoch";
+import { isSignalWeak } from "./signalStrength";
+
+const BASELINE_DURATION_MS = 10 * MS_PER_MINUTE;
+const WINDOW_MINUTE_COUNT = 10;
+const WINDOW_DURATION_MS = WINDOW_MINUTE_COUNT * MS_PER_MINUTE;
+const MIN_SAMPLED_MINUTE_COUNT = 8;
+const MAX_BASELINE_RATIO = 0.9;
+
+/** The median of the night's first 10 minutes. If their signal is weak, the next 10 are used. */
+function findBaselineBpm({
+  heartRate,
+  nightStartMs,
+  endMs,
+}: Epoch): number | null {
+  for (
+    let startMs = nightStartMs;
+    startMs + BASELINE_DURATION_MS <= endMs;
+    startMs += BASELINE_DURATION_MS
+  ) {
+    const baselineEndMs = startMs + BASELINE_DURATION_MS;
+    if (!isSignalWeak(heartRate, startMs, baselineEndMs)) {
+      return calculateMedian(heartRate.listValues(startMs, baselineEndMs));
+    }
+  }
+  return null;
+}
+
+/** The mean of each minute of the window that holds a sample. */
+function listMinuteMeans({ heartRate, endMs }: Epoch): number[] {
+  return Array.from({ length: WINDOW_MINUTE_COUNT }, (_, index) => {
+    const minuteEndMs = endMs - index * MS_PER_MINUTE;
+    return heartRate.listValues(minuteEndMs - MS_PER_MINUTE, minuteEndMs);
+  })
+    .filter((values) => values.length > 0)
+    .map(calculateMean);
+}
+
+/** Returns the start of the last 10 minutes if each of their means is at most 0.9 × the baseline. */
+export function findBaselineDropOnsetMs(epoch: Epoch): number | null {
+  const windowStartMs = epoch.endMs - WINDOW_DURATION_MS;
+  if (
+    !isMinuteEnd(epoch) ||
+    windowStartMs < epoch.lastCommandMs ||
+    hasMovement(epoch, WINDOW_DURATION_MS)
+  ) {
+    return null;
+  }
+  const meansBpm = listMinuteMeans(epoch);
+  if (meansBpm.length < MIN_SAMPLED_MINUTE_COUNT) {
+    return null;
+  }
+  const baselineBpm = findBaselineBpm(epoch);
+  return baselineBpm !== null &&
+    Math.max(...meansBpm) <= MAX_BASELINE_RATIO * baselineBpm
+    ? windowStartMs
+    : null;
+}
