@@ -19,45 +19,53 @@ export interface FeedSample {
 export interface FakeHeartRateSource
   extends HeartRateSource, EventEmitter<HeartRateSourceEvents> {
   isMeasuring(): boolean;
-  /** Emits `feed` as the clock advances, counting from now. */
+  /** Emits `feed`, which is in time order, as the clock advances: from now, and from each start of a measurement. */
   replayFeed(feed: FeedSample[]): void;
 }
 
-/** Drops the samples that fall due while measurement is off or the watch is not connected. */
+/** Drops the samples that fall due while the watch is not connected. */
 export function createFakeHeartRateSource(
   clock: Clock,
   watchConnection: WatchConnection,
 ): FakeHeartRateSource {
   const emitter = createEventEmitter<HeartRateSourceEvents>();
   let isMeasuring = false;
-  let pendingSamples: { atMs: number; bpm: number }[] = [];
+  let currentFeed: FeedSample[] = [];
+  let feedStartMs = 0;
+  let nextIndex = 0;
+
+  function replayFeed(feed: FeedSample[]): void {
+    currentFeed = feed;
+    feedStartMs = clock.getTimeMs();
+    nextIndex = 0;
+  }
 
   clock.addListener("tick", () => {
-    while (
-      pendingSamples.length > 0 &&
-      pendingSamples[0].atMs <= clock.getTimeMs()
-    ) {
-      const [{ atMs, bpm }] = pendingSamples.splice(0, 1);
-      if (isMeasuring && watchConnection.getStatus() === "connected") {
-        emitter.emitEvent("heartRate", { at: formatTimestamp(atMs), bpm });
+    while (isMeasuring && nextIndex < currentFeed.length) {
+      const { elapsedSec, bpm } = currentFeed[nextIndex];
+      const timeMs = feedStartMs + elapsedSec * MS_PER_SECOND;
+      if (timeMs > clock.getTimeMs()) {
+        return;
+      }
+      nextIndex += 1;
+      if (watchConnection.getStatus() === "connected") {
+        emitter.emitEvent("heartRate", { at: formatTimestamp(timeMs), bpm });
       }
     }
   });
 
   return {
     ...emitter,
+    replayFeed,
+    isMeasuring: () => isMeasuring,
     startMeasurement() {
-      isMeasuring = true;
+      if (!isMeasuring) {
+        isMeasuring = true;
+        replayFeed(currentFeed);
+      }
     },
     stopMeasurement() {
       isMeasuring = false;
-    },
-    isMeasuring: () => isMeasuring,
-    replayFeed(feed) {
-      pendingSamples = feed.map(({ elapsedSec, bpm }) => ({
-        atMs: clock.getTimeMs() + elapsedSec * MS_PER_SECOND,
-        bpm,
-      }));
     },
   };
 }
