@@ -28,8 +28,8 @@ export interface Night {
   pauseReason: PauseReason | null;
   rewindOfferState: RewindOfferState;
   rewindPrevPositionSec: number | null;
-  /** When the Morning Summary last opened. Each detection clears it. */
-  summaryShownAt: string | null;
+  /** The state in which the Morning Summary last opened. Each detection clears it. */
+  summaryShownInState: NightState | null;
 }
 
 export interface NightHistoryEntry extends Night {

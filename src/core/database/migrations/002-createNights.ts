@@ -16,7 +16,7 @@ export const CREATE_NIGHTS: string[] = [
     pauseReason TEXT,
     rewindOfferState TEXT NOT NULL,
     rewindPrevPositionSec REAL,
-    summaryShownAt TEXT
+    summaryShownInState TEXT
   )`,
   "CREATE UNIQUE INDEX nightsByDate ON nights (nightDate) WHERE kind = 'night'",
   "CREATE INDEX nightsByStart ON nights (startedAt, id)",

@@ -9,6 +9,11 @@ import { isEveningCardTime } from "../services/nightSchedule";
 import type { RewindOffer } from "../services/NightService";
 import { latestNightAtom } from "./nightAtoms";
 
+export const offerBookIdAtom = atom<string | null>((get) => {
+  const night = get(latestNightAtom);
+  return night?.rewindOfferState === "offered" ? night.bookId : null;
+});
+
 /** The book of the open offer. Null when there is no offer or the book was deleted. */
 export const offerBookAtom = atom<BookWithChapters | null>(null);
 

@@ -1,5 +1,5 @@
 import type { Night } from "../../../models/Night";
-import type { BookPosition } from "./listeningSegments";
+import type { BookPosition, PositionMapping } from "./listeningSegments";
 
 /** Why a night cannot start. */
 export type NightBlocker =
@@ -48,4 +48,6 @@ export interface NightService {
   deleteAllNights(): Promise<void>;
   /** Reads the latest night and its offer again, after nights or books changed outside this service. */
   reloadLatestNight(): Promise<void>;
+  /** Keeps the latest night's positions on the same audio after a book's chapter durations changed. */
+  remapPositions(change: PositionMapping): void;
 }

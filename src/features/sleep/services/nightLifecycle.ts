@@ -1,0 +1,210 @@
+import { insertNightPauses } from "../../../core/database/repositories/nightTimelineRepository";
+import type { ServiceContext } from "../../../core/ServiceContext";
+import { formatTimestamp } from "../../../core/time/timestamps";
+import type { Night } from "../../../models/Night";
+import type { NightPause } from "../../../models/NightPause";
+import type { PauseReason } from "../../../models/PauseReason";
+import type { Progress } from "../../../models/Progress";
+import type {
+  PlayerService,
+  StopReason,
+} from "../../player/services/PlayerService";
+import { latestNightAtom } from "../atoms/nightAtoms";
+import { startAutoPause } from "./autoPause";
+import { createHeartRateMonitor } from "./heartRateMonitor";
+import { type BookPosition, findPositionAt } from "./listeningSegments";
+import { getResumingChanges, type NightRecording } from "./nightOpening";
+import { getAutomaticEndMs, PAUSE_GRACE_PERIOD_MS } from "./nightSchedule";
+import type { NightStore } from "./nightStore";
+import { getPlayerPosition, type SegmentRecorder } from "./segmentRecorder";
+
+/** Playback resumes by itself after the two missing reasons, so they do not pause a night. */
+const PAUSE_REASONS: Record<
+  Exclude<StopReason, "interruption" | "waitingForDownload">,
+  PauseReason | null
+> = {
+  autoSleep: "autoSleep",
+  timer: "timer",
+  speakerLost: "speakerLost",
+  user: "user",
+  bookChanged: "user",
+  finished: null,
+  fileError: null,
+  outputUnavailable: null,
+};
+
+/** Moves the active night between its states as playback starts and stops. Each transition is synchronous. */
+export interface NightLifecycle {
+  /** Makes a night that was just opened the active one, and plays. */
+  beginNight(recording: NightRecording): Promise<void>;
+  /** Continues the night of an earlier process, paused where `lastProgress` was saved. */
+  restoreNight(recording: NightRecording, lastProgress: Progress | null): void;
+  endNight(): void;
+}
+
+export function startNightLifecycle(
+  context: ServiceContext,
+  player: PlayerService,
+  nightStore: NightStore,
+  recorder: SegmentRecorder,
+): NightLifecycle {
+  const { appLifecycle, clock } = context.platform;
+  const { getActiveNight, changeNight } = nightStore;
+  const monitor = createHeartRateMonitor(context, nightStore);
+  const autoPause = startAutoPause(context, {
+    player,
+    nightStore,
+    monitor,
+    recorder,
+  });
+  /** Null while the book plays. */
+  let stoppedAtMs: number | null = null;
+
+  function loadRecording({ night, samples, segments }: NightRecording): void {
+    monitor.loadNight(night, samples);
+    recorder.loadSegments(segments);
+    stoppedAtMs = clock.getTimeMs();
+    context.store.set(latestNightAtom, night);
+  }
+
+  function pauseNight(
+    night: Night,
+    pause: Omit<NightPause, "nightId">,
+    position: BookPosition | null,
+  ): void {
+    nightStore.bufferWrite((transaction) =>
+      insertNightPauses(transaction, [{ ...pause, nightId: night.id }]),
+    );
+    changeNight({
+      state: "paused",
+      pausedAt: pause.at,
+      pauseReason: pause.reason,
+      ...(position?.bookId === night.bookId && {
+        pausedPositionSec: position.positionSec,
+      }),
+    });
+  }
+
+  function endNight(endMs: number): void {
+    if (getActiveNight()) {
+      autoPause.cancelDetection();
+      recorder.stopRecording();
+      recorder.loadSegments([]);
+      monitor.unloadNight();
+      monitor.setMeasuring(false);
+      changeNight({ state: "ended", endedAt: formatTimestamp(endMs) });
+    }
+  }
+
+  /** A suspended app gets no tick, so each event that can wake it calls this first. */
+  function applyDeadlines(): void {
+    const night = getActiveNight();
+    if (!night || stoppedAtMs === null) {
+      monitor.setMeasuring(night !== null);
+      return;
+    }
+    const endMs = getAutomaticEndMs(clock, night, stoppedAtMs);
+    if (clock.getTimeMs() >= endMs) {
+      endNight(endMs);
+    } else {
+      monitor.setMeasuring(
+        clock.getTimeMs() < stoppedAtMs + PAUSE_GRACE_PERIOD_MS,
+      );
+    }
+  }
+
+  function handlePlaybackStart(): void {
+    applyDeadlines();
+    const night = getActiveNight();
+    const position = getPlayerPosition(player);
+    if (!night || !position) {
+      return;
+    }
+    stoppedAtMs = null;
+    if (night.state === "paused") {
+      monitor.getDetector()?.startSession(clock.getTimeMs());
+      changeNight(getResumingChanges(night, position.bookId));
+    }
+    recorder.startRecording();
+    monitor.setMeasuring(true);
+  }
+
+  function handlePlaybackStop(reason: StopReason): void {
+    const night = getActiveNight();
+    if (!night || night.state === "paused") {
+      return;
+    }
+    recorder.stopRecording();
+    stoppedAtMs ??= clock.getTimeMs();
+    if (reason === "interruption" || reason === "waitingForDownload") {
+      nightStore.flushWrites();
+      return;
+    }
+    const pause = {
+      at: formatTimestamp(stoppedAtMs),
+      reason: PAUSE_REASONS[reason],
+      sleepOnsetAt: autoPause.confirmDetection(),
+    };
+    pauseNight(night, pause, getPlayerPosition(player));
+  }
+
+  function pauseKilledNight(night: Night, lastProgress: Progress | null): void {
+    if (lastProgress) {
+      recorder.extendSegment(lastProgress, Date.parse(lastProgress.updatedAt));
+    }
+    const segments = recorder.getSegments();
+    const at = segments.at(-1)?.endedAt ?? night.startedAt;
+    const isSessionOnset = (night.sleepOnsetAt ?? "") >= (night.pausedAt ?? "");
+    pauseNight(
+      night,
+      {
+        at,
+        reason: night.state === "asleepDetected" ? "autoSleep" : null,
+        sleepOnsetAt: isSessionOnset ? night.sleepOnsetAt : null,
+      },
+      findPositionAt(segments, Date.parse(at)),
+    );
+  }
+
+  player.addListener("started", handlePlaybackStart);
+  player.addListener("stopped", ({ reason }) => handlePlaybackStop(reason));
+  clock.addListener("tick", applyDeadlines);
+  appLifecycle.addListener("enteredForeground", applyDeadlines);
+
+  return {
+    endNight() {
+      applyDeadlines();
+      endNight(clock.getTimeMs());
+    },
+
+    async beginNight(recording) {
+      loadRecording(recording);
+      if (player.getPlaybackState().isPlaying) {
+        handlePlaybackStart();
+      }
+      await player.startPlayback();
+      // A Pause can cancel a queued Play without any event.
+      const { isPlaying, stopReason } = player.getPlaybackState();
+      if (!isPlaying) {
+        handlePlaybackStop(
+          stopReason === "waitingForDownload" ? stopReason : "user",
+        );
+      }
+    },
+
+    restoreNight(recording, lastProgress) {
+      loadRecording(recording);
+      if (recording.night.state !== "paused") {
+        pauseKilledNight(recording.night, lastProgress);
+      }
+      stoppedAtMs = Date.parse(
+        getActiveNight()?.pausedAt ?? recording.night.startedAt,
+      );
+      applyDeadlines();
+      // A Play from a headset may have launched this process.
+      if (player.getPlaybackState().isPlaying) {
+        handlePlaybackStart();
+      }
+    },
+  };
+}
