@@ -1,4 +1,5 @@
 import type { Night } from "../../../models/Night";
+import type { CommandOrigin } from "../../player/services/PlayerService";
 import type { BookPosition, PositionMapping } from "./listeningSegments";
 
 /** Why a night cannot start. */
@@ -24,7 +25,7 @@ export interface NightService {
    * Starts or reopens the night of the current date, or starts a nap, and plays the loaded book.
    * Rejects while `nightBlockerAtom` is set.
    */
-  startNight(): Promise<void>;
+  startNight(origin?: CommandOrigin): Promise<void>;
   /** Ends the active night, if there is one. Playback continues. */
   endNight(): Promise<void>;
 

@@ -6,6 +6,7 @@ import type { NightPause } from "../../../models/NightPause";
 import type { PauseReason } from "../../../models/PauseReason";
 import type { Progress } from "../../../models/Progress";
 import type {
+  CommandOrigin,
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
@@ -36,7 +37,7 @@ const PAUSE_REASONS: Record<
 /** Moves the active night between its states as playback starts and stops. Each transition is synchronous. */
 export interface NightLifecycle {
   /** Makes a night that was just opened the active one, and plays. */
-  beginNight(recording: NightRecording): Promise<void>;
+  beginNight(recording: NightRecording, origin: CommandOrigin): Promise<void>;
   /** Continues the night of an earlier process, paused where `lastProgress` was saved. */
   restoreNight(recording: NightRecording, lastProgress: Progress | null): void;
   endNight(): void;
@@ -177,12 +178,12 @@ export function startNightLifecycle(
       endNight(clock.getTimeMs());
     },
 
-    async beginNight(recording) {
+    async beginNight(recording, origin) {
       loadRecording(recording);
       if (player.getPlaybackState().isPlaying) {
         handlePlaybackStart();
       }
-      await player.startPlayback();
+      await player.startPlayback(origin);
       // A Pause can cancel a queued Play without any event.
       const { isPlaying, stopReason } = player.getPlaybackState();
       if (!isPlaying) {

@@ -7,7 +7,10 @@ import {
 import { findLatestProgress } from "../../../core/database/repositories/progressRepository";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { createTaskQueue } from "../../../core/taskQueue";
-import type { PlayerService } from "../../player/services/PlayerService";
+import type {
+  CommandOrigin,
+  PlayerService,
+} from "../../player/services/PlayerService";
 import type { TimerService } from "../../timer/services/TimerService";
 import {
   activeNightAtom,
@@ -78,7 +81,7 @@ export async function startNightService(
     await loadOfferBook();
   }
 
-  async function startNight(): Promise<void> {
+  async function startNight(origin: CommandOrigin): Promise<void> {
     const blocker = store.get(nightBlockerAtom);
     const bookId = player.getLoadedBook()?.book.id;
     if (blocker !== null || bookId === undefined) {
@@ -87,11 +90,10 @@ export async function startNightService(
     lifecycle.endNight();
     const startMs = clock.getTimeMs();
     const night = createNight(getNightPeriod(clock, startMs), startMs, bookId);
-    await lifecycle.beginNight(
-      await nightStore.runTransaction((transaction) =>
-        openNight(transaction, night),
-      ),
+    const recording = await nightStore.runTransaction((transaction) =>
+      openNight(transaction, night),
     );
+    await lifecycle.beginNight(recording, origin);
     requestReminderPermission(context);
   }
 
@@ -117,7 +119,7 @@ export async function startNightService(
   const service: NightService = {
     ...createRewindActions(context, player, nightStore, taskQueue),
     remapPositions,
-    startNight: () => enqueueTask(startNight),
+    startNight: (origin = "screen") => enqueueTask(() => startNight(origin)),
     endNight: () => enqueueTask(async () => lifecycle.endNight()),
     reloadLatestNight: () => enqueueTask(loadLatestNight),
     acknowledgeReminderPress: () =>
