@@ -1,4 +1,3 @@
-import { findChapterAt, getBookEndSec } from "../../../core/chapters";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "../../../core/time/constants";
 import type { TimerSelection } from "../../../models/Settings";
@@ -7,6 +6,7 @@ import {
   TIMER_EXTENSION_MINUTES,
   TIMER_FADE_SEC,
 } from "../../../models/SleepTimer";
+import { getNextChapterStartSec } from "../../player/services/chapterNavigation";
 import { getListeningTimeSec } from "../../player/services/listeningTime";
 import type { PlayerService } from "../../player/services/PlayerService";
 import { sleepTimerAtom } from "../atoms/timerAtoms";
@@ -21,14 +21,11 @@ interface TimerCountdown extends Pick<
   setTimer(selection: TimerSelection, isAutomatic: boolean): void;
 }
 
-/** The next chapter's own `startSec`, because a sum of durations may round to just before it. */
 function getChapterBoundarySec(player: PlayerService): number {
   const chapters = player.getLoadedBook()?.chapters;
-  if (!chapters) {
-    return 0;
-  }
-  const { index } = findChapterAt(chapters, player.getPositionSec());
-  return chapters.at(index + 1)?.startSec ?? getBookEndSec(chapters);
+  return chapters
+    ? getNextChapterStartSec(chapters, player.getPositionSec())
+    : 0;
 }
 
 function getChapterRemainingSec(player: PlayerService): number {
