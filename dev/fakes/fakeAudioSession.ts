@@ -1,6 +1,7 @@
 import {
   createEventEmitter,
   type EventEmitter,
+  type Unsubscribe,
 } from "../../src/core/eventEmitter";
 import type {
   AudioRoute,
@@ -14,10 +15,15 @@ export const BLUETOOTH_ROUTE: AudioRoute = {
   type: "bluetooth",
   name: "Bedroom speaker",
 };
+export const AIRPLAY_ROUTE: AudioRoute = {
+  type: "airPlay",
+  name: "Bedroom HomePod",
+};
 
 export interface FakeAudioSession
   extends AudioSession, EventEmitter<AudioSessionEvents> {
   getNowPlaying(): NowPlayingInfo | null;
+  subscribeToNowPlaying(listener: () => void): Unsubscribe;
   /** Switches the output, as the system's picker or a connecting device does. */
   selectRoute(route: AudioRoute): void;
   /** Switches the external output off; the system falls back to the phone. */
@@ -29,6 +35,7 @@ export interface FakeAudioSession
 
 export function createFakeAudioSession(): FakeAudioSession {
   const emitter = createEventEmitter<AudioSessionEvents>();
+  const nowPlayingEmitter = createEventEmitter<{ changed: void }>();
   let currentRoute = PHONE_ROUTE;
   let nowPlaying: NowPlayingInfo | null = null;
   let isInCall = false;
@@ -38,6 +45,11 @@ export function createFakeAudioSession(): FakeAudioSession {
     emitter.emitEvent("routeChanged", route);
   }
 
+  function setNowPlaying(info: NowPlayingInfo | null): void {
+    nowPlaying = info;
+    nowPlayingEmitter.emitEvent("changed");
+  }
+
   return {
     ...emitter,
     async activateSession() {
@@ -45,19 +57,17 @@ export function createFakeAudioSession(): FakeAudioSession {
         throw new Error("Audio focus is held by a call");
       }
     },
-    deactivateSession() {
-      nowPlaying = null;
-    },
+    deactivateSession: () => setNowPlaying(null),
     getCurrentRoute: () => currentRoute,
     showRoutePicker: () =>
       selectRoute(
         currentRoute.type === "phone" ? BLUETOOTH_ROUTE : PHONE_ROUTE,
       ),
-    updateNowPlaying(info) {
-      nowPlaying = info;
-    },
+    updateNowPlaying: setNowPlaying,
     runBackgroundTask: (task) => task(),
     getNowPlaying: () => nowPlaying,
+    subscribeToNowPlaying: (listener) =>
+      nowPlayingEmitter.addListener("changed", listener),
     selectRoute,
     disconnectRoute() {
       if (currentRoute.type !== "phone") {

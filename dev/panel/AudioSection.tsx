@@ -1,7 +1,76 @@
-import type { ReactElement } from "react";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useState, useSyncExternalStore } from "react";
 
-import { PanelSection, type SectionProps } from "./controls";
+import { formatSpeed } from "../../src/core/i18n/formatting";
+import type { NowPlayingInfo } from "../../src/core/platform/AudioSession";
+import { formatTimecode } from "../../src/core/time/formatting";
+import { audioRouteAtom } from "../../src/features/player/atoms/playerAtoms";
+import { AIRPLAY_ROUTE, BLUETOOTH_ROUTE } from "../fakes/fakeAudioSession";
+import { PanelButton, PanelSection, type SectionProps } from "./controls";
 
-export function AudioSection(_props: SectionProps): ReactElement {
-  return <PanelSection title="Audio" />;
+const HEADSET_COMMANDS = [
+  { type: "play", label: "Headset play" },
+  { type: "pause", label: "Headset pause" },
+  { type: "previousTrack", label: "Headset previous" },
+  { type: "nextTrack", label: "Headset next" },
+] as const;
+
+function describeNowPlaying(info: NowPlayingInfo): string {
+  return [
+    info.bookTitle,
+    info.chapterTitle,
+    `${info.isPlaying ? "playing from" : "paused at"} ${formatTimecode(info.chapterPositionSec)} of ${formatTimecode(info.chapterDurationSec)}`,
+    formatSpeed(info.speed),
+  ].join(" · ");
+}
+
+export function AudioSection({ preview }: SectionProps): ReactElement {
+  const { audioSession } = preview.platform;
+  const route = useAtomValue(audioRouteAtom);
+  const nowPlaying = useSyncExternalStore(
+    audioSession.subscribeToNowPlaying,
+    audioSession.getNowPlaying,
+  );
+  const [isInCall, setInCall] = useState(false);
+
+  function toggleCall(): void {
+    if (isInCall) {
+      audioSession.endCall();
+    } else {
+      audioSession.beginCall();
+    }
+    setInCall(!isInCall);
+  }
+
+  return (
+    <PanelSection title="Audio">
+      <p>Output: {route.type === "phone" ? "the phone" : route.name}</p>
+      <PanelButton
+        label="Connect speaker"
+        onClick={() => audioSession.selectRoute(BLUETOOTH_ROUTE)}
+      />
+      <PanelButton
+        label="Connect AirPlay"
+        onClick={() => audioSession.selectRoute(AIRPLAY_ROUTE)}
+      />
+      <PanelButton
+        label="Disconnect speaker"
+        onClick={audioSession.disconnectRoute}
+      />
+      <PanelButton
+        label={isInCall ? "End call" : "Receive call"}
+        onClick={toggleCall}
+      />
+      <p>
+        Lock screen: {nowPlaying ? describeNowPlaying(nowPlaying) : "empty"}
+      </p>
+      {HEADSET_COMMANDS.map(({ type, label }) => (
+        <PanelButton
+          key={type}
+          label={label}
+          onClick={() => audioSession.emitEvent("remoteCommand", { type })}
+        />
+      ))}
+    </PanelSection>
+  );
 }
