@@ -39,7 +39,7 @@ export const CREATE_NIGHTS: string[] = [
     startPositionSec REAL NOT NULL,
     speed REAL NOT NULL,
     PRIMARY KEY (nightId, "index")
-  ) WITHOUT ROWID`,
+  )`,
 
   `CREATE TABLE nightPauses (
     nightId TEXT NOT NULL REFERENCES nights (id) ON DELETE CASCADE,

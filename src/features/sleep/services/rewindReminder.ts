@@ -14,8 +14,10 @@ import { getReminderTimeMs } from "./nightSchedule";
 
 const NOTIFICATION_ID = "rewind-reminder";
 
+const isReminderEnabledAtom = atom((get) => get(settingsAtom).eveningReminder);
+
 const reminderOfferAtom = atom((get) =>
-  get(settingsAtom).eveningReminder ? get(rewindOfferAtom) : null,
+  get(isReminderEnabledAtom) ? get(rewindOfferAtom) : null,
 );
 
 /** Call it at Start night: the reminder itself is scheduled while the listener sleeps. */
@@ -25,7 +27,7 @@ export function requestReminderPermission({
   store,
 }: ServiceContext): void {
   if (
-    store.get(settingsAtom).eveningReminder &&
+    store.get(isReminderEnabledAtom) &&
     platform.appLifecycle.isInForeground()
   ) {
     logger.logRejection(
@@ -37,9 +39,10 @@ export function requestReminderPermission({
 
 /** Keeps one notification scheduled for as long as a rewind offer is open. */
 export function startRewindReminder(
-  { logger, platform, store }: ServiceContext,
+  context: ServiceContext,
   player: PlayerService,
 ): void {
+  const { logger, platform, store } = context;
   const { clock, notificationScheduler } = platform;
   const { enqueueTask } = createTaskQueue();
 
@@ -80,6 +83,7 @@ export function startRewindReminder(
 
   enqueueUpdate();
   store.sub(reminderOfferAtom, enqueueUpdate);
+  store.sub(isReminderEnabledAtom, () => requestReminderPermission(context));
   notificationScheduler.addListener("pressed", ({ notificationId }) => {
     if (notificationId === NOTIFICATION_ID) {
       logger.logRejection("reminder.openFailed", handlePress());
