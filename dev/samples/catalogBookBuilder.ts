@@ -1,6 +1,4 @@
-import type { components } from "../../src/core/api/generated/schema";
-
-type CatalogBook = components["schemas"]["CatalogBook"];
+import type { CatalogBook } from "../../src/core/api/catalogApi";
 
 /** MPEG-2 Layer III, 8 kbit/s, 24 kHz, mono. */
 const FRAME_HEADER = [0xff, 0xf3, 0x14, 0xc0];

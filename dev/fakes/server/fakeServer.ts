@@ -2,6 +2,7 @@ import type { ApiTransport } from "../../../src/core/platform/ApiTransport";
 import type { Clock } from "../../../src/core/platform/Clock";
 import type { NetworkMonitor } from "../../../src/core/platform/NetworkMonitor";
 import { createAuthRoutes } from "./authRoutes";
+import { createCatalogRoutes } from "./catalogRoutes";
 import { createEntitlementRoutes } from "./entitlementRoutes";
 import {
   createEntitlementSockets,
@@ -38,6 +39,7 @@ export function createFakeServer(
   const context = { state, clock, notifySockets: sockets.notifySockets };
   const routes = [
     ...createAuthRoutes(context),
+    ...createCatalogRoutes(context),
     ...createEntitlementRoutes(context),
   ];
 

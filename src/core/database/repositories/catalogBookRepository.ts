@@ -1,4 +1,4 @@
-import type { BookSource } from "../../../models/Book";
+import type { Book, BookSource } from "../../../models/Book";
 import type { SqlExecutor } from "../../platform/Database";
 import { selectFirstRow } from "../statements";
 
@@ -14,4 +14,13 @@ export async function findLibraryBookId(
     [source, sourceId],
   );
   return row?.id ?? null;
+}
+
+/** The library's books that came from the catalog. */
+export function listCatalogBooks(
+  executor: SqlExecutor,
+): Promise<Pick<Book, "id" | "source" | "sourceId">[]> {
+  return executor.executeSql(
+    "SELECT id, source, sourceId FROM books WHERE source IN ('librivox', 'archive')",
+  );
 }

@@ -25,6 +25,7 @@ export const POSITION_COLUMNS: PositionColumn[] = [
   { table: "nights", column: "sleepOnsetPositionSec" },
   { table: "nights", column: "pausedPositionSec" },
   { table: "nights", column: "rewindPrevPositionSec" },
+  { table: "listeningSegments", column: "startPositionSec" },
 ];
 
 export async function remapPositionColumns(

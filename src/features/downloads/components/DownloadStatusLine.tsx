@@ -8,18 +8,33 @@ import { spacing } from "../../../theme/spacing";
 import { useDownloadStatusText } from "../hooks/useDownloadStatusText";
 import type { BookDownload } from "../services/DownloadService";
 
-/** A download's state in one line, for a book row. */
-export function DownloadStatusLine({
-  download,
-}: {
+interface DownloadProps {
   download: BookDownload;
-}): ReactElement {
-  const statusText = useDownloadStatusText(download);
-  const hasFailed = download.error !== null && download.error !== "canceled";
+}
 
+function hasFailed({ error }: BookDownload): boolean {
+  return error !== null && error !== "canceled";
+}
+
+export function DownloadStatusText({ download }: DownloadProps): ReactElement {
+  const statusText = useDownloadStatusText(download);
+  return (
+    <Text
+      tabular
+      variant="bodySmall"
+      color={hasFailed(download) ? "error" : "onSurfaceVariant"}
+      style={styles.text}
+    >
+      {statusText}
+    </Text>
+  );
+}
+
+/** A download's state in one line, for a book row. */
+export function DownloadStatusLine({ download }: DownloadProps): ReactElement {
   return (
     <View style={styles.line}>
-      {hasFailed ? (
+      {hasFailed(download) ? (
         <Icon name="alert-circle-outline" size={16} color="error" />
       ) : (
         <ProgressBar
@@ -27,14 +42,7 @@ export function DownloadStatusLine({
           style={styles.bar}
         />
       )}
-      <Text
-        tabular
-        variant="bodySmall"
-        color={hasFailed ? "error" : "onSurfaceVariant"}
-        style={styles.text}
-      >
-        {statusText}
-      </Text>
+      <DownloadStatusText download={download} />
     </View>
   );
 }
@@ -42,5 +50,5 @@ export function DownloadStatusLine({
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   bar: { flexBasis: 72, maxWidth: "28%" },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import type { components } from "../../../core/api/generated/schema";
+import type { CatalogBook } from "../../../core/api/catalogApi";
 import type { EventSource } from "../../../core/eventEmitter";
 import type {
   DownloadError,
@@ -7,7 +7,7 @@ import type {
 import type { TimelineChange } from "../../../models/TimelineChange";
 
 export type DownloadableBook = Pick<
-  components["schemas"]["CatalogBook"],
+  CatalogBook,
   "source" | "id" | "title" | "author" | "coverUrl" | "sections"
 >;
 

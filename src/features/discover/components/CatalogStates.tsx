@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { LoadErrorState } from "../../../components/LoadErrorState";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { hasErrorCode, isConnectionError } from "../../../core/api/ApiError";
+import { spacing } from "../../../theme/spacing";
+import { CatalogIllustration } from "./CatalogIllustration";
+
+export function OfflineBanner(): ReactElement {
+  const { t } = useTranslation("discover");
+  return (
+    <Banner
+      icon="wifi-off"
+      message={t("offline.banner")}
+      style={styles.banner}
+    />
+  );
+}
+
+export function OfflineState(): ReactElement {
+  const { t } = useTranslation("discover");
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        image="cloud-off-outline"
+        title={t("offline.title")}
+        message={t("offline.message")}
+      >
+        <Button
+          variant="tonal"
+          label={t("offline.openLibrary")}
+          onPress={() =>
+            navigation.navigate("Home", { screen: "Library" }, { pop: true })
+          }
+          style={styles.centeredButton}
+        />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+export function SignedOutState(): ReactElement {
+  const { t } = useTranslation("discover");
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        image={<CatalogIllustration />}
+        title={t("signedOut.title")}
+        message={t("signedOut.message")}
+      >
+        <Button
+          label={t("signedOut.signIn")}
+          onPress={() => navigation.navigate("SignIn")}
+        />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+function getErrorKind(error: Error): "connection" | "notFound" | "server" {
+  if (isConnectionError(error)) {
+    return "connection";
+  }
+  return hasErrorCode(error, "not_found") ? "notFound" : "server";
+}
+
+interface CatalogErrorStateProps {
+  title: string;
+  error: Error;
+  onRetry(): void;
+}
+
+export function CatalogErrorState({
+  title,
+  error,
+  onRetry,
+}: CatalogErrorStateProps): ReactElement {
+  const { t } = useTranslation("discover");
+  return (
+    <ScrollContent>
+      <LoadErrorState
+        title={title}
+        message={t(`errors.${getErrorKind(error)}`)}
+        onRetry={onRetry}
+      />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  centeredButton: { alignSelf: "center" },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChipRow } from "../../../components/ChipRow";
+import type { CategoryId } from "../../../core/api/catalogApi";
+
+/** Part of the app, so that the chips are translated and need no request. */
+const CATEGORY_IDS: CategoryId[] = [
+  "bedtime",
+  "classics",
+  "mystery",
+  "nature",
+  "poetry",
+  "short_stories",
+  "children",
+  "fantasy",
+  "adventure",
+  "history",
+  "philosophy",
+];
+
+interface CategoryChipsProps {
+  /** Null includes every category. */
+  category: CategoryId | null;
+  isSearching: boolean;
+  disabled: boolean;
+  onSelect(category: CategoryId | null): void;
+}
+
+/** The default comes first: "All" for a search, and "Bedtime" for browsing. */
+export function CategoryChips({
+  category,
+  isSearching,
+  disabled,
+  onSelect,
+}: CategoryChipsProps): ReactElement {
+  const { t } = useTranslation("discover");
+  const values = isSearching
+    ? [null, ...CATEGORY_IDS]
+    : [...CATEGORY_IDS, null];
+
+  return (
+    <ChipRow
+      // Scrolls back to the start when the order changes.
+      key={String(isSearching)}
+      options={values.map((value) => ({
+        value,
+        label: t(`categories.${value ?? "all"}`),
+      }))}
+      selectedValue={category}
+      disabled={disabled}
+      onSelect={onSelect}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { BookCover } from "../../../components/cover/BookCover";
+import { SectionTitle } from "../../../components/SectionTitle";
+import { Text } from "../../../components/Text";
+import type {
+  CatalogBookSummary,
+  CategoryId,
+} from "../../../core/api/catalogApi";
+import { formatDuration } from "../../../core/time/formatting";
+import { spacing } from "../../../theme/spacing";
+import { DownloadStatusText } from "../../downloads/components/DownloadStatusLine";
+import { getCatalogBookKey } from "../hooks/catalogQueries";
+import { useLibraryCopy } from "../hooks/useLibraryCopy";
+import { CatalogBookLink } from "./CatalogBookLink";
+
+export const FEATURED_COVER_SIZE = 140;
+
+function FeaturedBook({ book }: { book: CatalogBookSummary }): ReactElement {
+  const { t } = useTranslation("discover");
+  const { bookId, download } = useLibraryCopy(book);
+  const detail = book.durationSec
+    ? formatDuration(book.durationSec)
+    : t(`sources.${book.source}`);
+
+  return (
+    <CatalogBookLink book={book} style={styles.book}>
+      <BookCover book={book} size={FEATURED_COVER_SIZE} />
+      <Text variant="titleSmall" numberOfLines={2} style={styles.title}>
+        {book.title}
+      </Text>
+      {download ? (
+        <DownloadStatusText download={download} />
+      ) : (
+        <Text
+          variant="bodySmall"
+          color={bookId === null ? "onSurfaceVariant" : "primary"}
+        >
+          {bookId === null ? detail : t("book.inLibrary")}
+        </Text>
+      )}
+    </CatalogBookLink>
+  );
+}
+
+interface FeaturedBooksProps {
+  books: CatalogBookSummary[];
+  category: CategoryId | null;
+  /** Adds the title of the list below. */
+  hasMoreBooks: boolean;
+}
+
+/** The most popular books of a category, in a carousel. */
+export function FeaturedBooks({
+  books,
+  category,
+  hasMoreBooks,
+}: FeaturedBooksProps): ReactElement {
+  const { t } = useTranslation("discover");
+  const titleOptions = {
+    context: category ?? "all",
+    category: t(`categories.${category ?? "all"}`),
+  };
+
+  return (
+    <View style={styles.section}>
+      <SectionTitle>{t("browse.featured", titleOptions)}</SectionTitle>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.carouselContent}
+      >
+        {books.map((book) => (
+          <FeaturedBook key={getCatalogBookKey(book)} book={book} />
+        ))}
+      </ScrollView>
+      {hasMoreBooks && (
+        <SectionTitle>{t("browse.more", titleOptions)}</SectionTitle>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
+  carousel: { marginHorizontal: -spacing.lg },
+  carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  book: { width: FEATURED_COVER_SIZE },
+  title: { marginTop: spacing.sm },
+});

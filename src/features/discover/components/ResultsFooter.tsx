@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { BookListSkeleton } from "../../../components/BookListSkeleton";
+import { Button } from "../../../components/Button";
+import { spacing } from "../../../theme/spacing";
+import type { CatalogSearch } from "../hooks/catalogQueries";
+
+/** Shows that the next page is loading, or that results are missing. */
+export function ResultsFooter({
+  search: { data, isFetching, isFetchNextPageError, fetchNextPage, refetch },
+}: {
+  search: CatalogSearch;
+}): ReactElement | null {
+  const { t } = useTranslation(["discover", "common"]);
+
+  if (isFetching) {
+    return <BookListSkeleton rowCount={2} />;
+  }
+  if (!isFetchNextPageError && !data?.isPartial) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={t(isFetchNextPageError ? "errors.nextPage" : "errors.partial")}
+      action={
+        <Button
+          compact
+          variant="text"
+          label={t("common:actions.retry")}
+          onPress={isFetchNextPageError ? fetchNextPage : refetch}
+        />
+      }
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});
