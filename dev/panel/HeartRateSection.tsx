@@ -1,7 +1,106 @@
-import type { ReactElement } from "react";
+import { format } from "date-fns/format";
+import {
+  type ChangeEvent,
+  type ReactElement,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
 
-import { PanelSection, type SectionProps } from "./controls";
+import type { FeedSample } from "../fakes/fakeHeartRateSource";
+import {
+  buildAwakeFeed,
+  buildFallingAsleepFeed,
+  buildStepFeed,
+  buildWeakSignalFeed,
+} from "../samples/heartRateFeeds";
+import { parseHeartRateCsv } from "../samples/recordingCsv";
+import { PanelButton, PanelSection, type SectionProps } from "./controls";
 
-export function HeartRateSection(_props: SectionProps): ReactElement {
-  return <PanelSection title="Heart rate" />;
+const DEFAULT_FEED_NAME = "Falls asleep";
+
+const SCRIPTED_FEEDS: Record<string, () => FeedSample[]> = {
+  [DEFAULT_FEED_NAME]: buildFallingAsleepFeed,
+  "70, then 60 bpm": buildStepFeed,
+  "Stays awake": buildAwakeFeed,
+  "Weak signal": buildWeakSignalFeed,
+};
+
+function ScheduledReminder({ preview }: SectionProps): ReactElement {
+  const scheduler = preview.platform.notificationScheduler;
+  const reminder = useSyncExternalStore(
+    scheduler.addChangeListener,
+    scheduler.listNotifications,
+  ).at(0);
+
+  if (!reminder) {
+    return <p>No reminder is scheduled</p>;
+  }
+  return (
+    <>
+      <p>
+        Reminder on {format(reminder.triggerAtMs, "EEE HH:mm")}: “
+        {reminder.body}”
+      </p>
+      <PanelButton
+        label="Press the reminder"
+        onClick={() => scheduler.pressNotification(reminder.id)}
+      />
+    </>
+  );
+}
+
+export function HeartRateSection({ preview }: SectionProps): ReactElement {
+  const { heartRateSource } = preview.platform;
+  const [feedName, setFeedName] = useState(DEFAULT_FEED_NAME);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(
+    () => heartRateSource.replayFeed(SCRIPTED_FEEDS[DEFAULT_FEED_NAME]()),
+    [heartRateSource],
+  );
+
+  function selectFeed(name: string, feed: FeedSample[]): void {
+    heartRateSource.replayFeed(feed);
+    setFeedName(name);
+    setErrorMessage(null);
+  }
+
+  async function handleFileChange({
+    target,
+  }: ChangeEvent<HTMLInputElement>): Promise<void> {
+    const file = target.files?.item(0);
+    if (!file) {
+      return;
+    }
+    try {
+      selectFeed(file.name, parseHeartRateCsv(await file.text()));
+    } catch (error) {
+      setErrorMessage(`${file.name}: ${(error as Error).message}`);
+    }
+    // Otherwise, choosing the same file again raises no change event.
+    target.value = "";
+  }
+
+  return (
+    <PanelSection title="Heart rate">
+      <p>Feed during a night: {feedName}</p>
+      {Object.entries(SCRIPTED_FEEDS).map(([name, buildFeed]) => (
+        <PanelButton
+          key={name}
+          label={name}
+          onClick={() => selectFeed(name, buildFeed())}
+        />
+      ))}
+      <p>Or a CSV file with the columns elapsed_sec and bpm</p>
+      <input
+        type="file"
+        accept=".csv"
+        aria-label="Heart-rate CSV file"
+        onChange={handleFileChange}
+      />
+      {errorMessage === null ? null : <p role="alert">{errorMessage}</p>}
+      <ScheduledReminder preview={preview} />
+    </PanelSection>
+  );
 }
