@@ -2,7 +2,7 @@ import { listRecentNights } from "../../../core/database/repositories/nightHisto
 import type { SqlExecutor } from "../../../core/platform/Database";
 import { MS_PER_MINUTE } from "../../../core/time/constants";
 import type { Night } from "../../../models/Night";
-import { calculateMedian } from "./statistics";
+import { findMedian } from "./statistics";
 
 const RECENT_NIGHT_COUNT = 7;
 
@@ -26,11 +26,6 @@ function getOnsetTimeMs({
     : Date.parse(sleepOnsetAt) +
         utcOffsetMin * MS_PER_MINUTE -
         Date.parse(nightDate);
-}
-
-function findMedian(values: (number | null)[]): number | null {
-  const knownValues = values.filter((value) => value !== null);
-  return knownValues.length > 0 ? calculateMedian(knownValues) : null;
 }
 
 /** Summarizes the last 7 nights, without naps. */

@@ -13,3 +13,9 @@ export function calculateMedian(values: readonly number[]): number {
     2
   );
 }
+
+/** The median of the values that are not null, or null if there are none. */
+export function findMedian(values: (number | null)[]): number | null {
+  const knownValues = values.filter((value) => value !== null);
+  return knownValues.length > 0 ? calculateMedian(knownValues) : null;
+}
