@@ -1,7 +1,101 @@
-import type { ReactElement } from "react";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useEffect, useState } from "react";
 
-import { PanelSection, type SectionProps } from "./controls";
+import { isPremiumAtom } from "../../src/atoms/premiumAtoms";
+import { hasErrorCode } from "../../src/core/api/ApiError";
+import { isSignedInAtom } from "../../src/features/auth/atoms/authAtoms";
+import {
+  expirePremium,
+  expireTokens,
+  fetchEmailedCode,
+} from "../developmentApi";
+import { setPremiumOverride } from "../fakes/fakeBilling";
+import { setPremium } from "../samples/premium";
+import { signInTestAccount, TEST_EMAIL } from "../samples/testLogin";
+import {
+  PanelButton,
+  PanelCheckbox,
+  PanelSection,
+  type SectionProps,
+} from "./controls";
 
-export function AccountSection(_props: SectionProps): ReactElement {
-  return <PanelSection title="Account" />;
+/** Reads the development server's mailbox whenever the app has requested a code. */
+function LatestCode({ preview }: SectionProps): ReactElement {
+  const [text, setText] = useState("An emailed sign-in code appears here.");
+
+  useEffect(
+    () =>
+      preview.platform.apiTransport.addListener("codeSent", () => {
+        fetchEmailedCode(preview.auth.apiClient).then(
+          ({ email, code }) => setText(`Code emailed to ${email}: ${code}`),
+          (error: unknown) => setText(String(error)),
+        );
+      }),
+    [preview],
+  );
+
+  return <p role="status">{text}</p>;
+}
+
+export function AccountSection({ preview }: SectionProps): ReactElement {
+  const { auth, platform } = preview;
+  const isPremium = useAtomValue(isPremiumAtom);
+  const isSignedIn = useAtomValue(isSignedInAtom);
+  const [isRefusing, setRefusing] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function reportOutcome(request: Promise<unknown>): Promise<void> {
+    return request.then(
+      () => setErrorMessage(null),
+      (error: unknown) =>
+        setErrorMessage(
+          hasErrorCode(error, "unauthorized")
+            ? "Sign in first."
+            : String(error),
+        ),
+    );
+  }
+
+  async function endSubscription(): Promise<void> {
+    if (isSignedIn) {
+      await setPremiumOverride(platform.secureStorage, null);
+      await expirePremium(auth.apiClient);
+    } else {
+      await setPremium(preview, false);
+    }
+  }
+
+  function changeRefusal(checked: boolean): void {
+    setRefusing(checked);
+    platform.setPurchaseError(checked ? "refused" : null);
+  }
+
+  return (
+    <PanelSection title="Account">
+      <PanelCheckbox
+        label="Premium"
+        checked={isPremium}
+        onChange={(checked) => setPremium(preview, checked)}
+      />
+      <PanelCheckbox
+        label="Store refuses purchases"
+        checked={isRefusing}
+        onChange={changeRefusal}
+      />
+      <PanelButton
+        label={`Sign in as ${TEST_EMAIL}`}
+        onClick={() => reportOutcome(signInTestAccount(preview))}
+      />
+      <PanelButton
+        label="Expire the token"
+        onClick={() => reportOutcome(expireTokens(auth.apiClient))}
+      />
+      <PanelButton
+        label="Expire Premium"
+        onClick={() => reportOutcome(endSubscription())}
+      />
+      <LatestCode preview={preview} />
+      {errorMessage !== null && <p role="alert">{errorMessage}</p>}
+    </PanelSection>
+  );
 }

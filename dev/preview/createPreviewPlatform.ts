@@ -5,17 +5,21 @@ import type { FileContent } from "../fakes/fakeFileSystem";
 import { createSharedFakes, type SharedFakes } from "../fakes/sharedFakes";
 import { createBrowserDownloader } from "./browserDownloader";
 import { selectBrowserFiles } from "./browserFilePicker";
+import { installShareFallback } from "./browserShare";
 import { CssGradient } from "./CssGradient";
 import { createHtmlAudioEngine } from "./htmlAudioEngine";
 import { getObjectUrl } from "./objectUrls";
 import { createPersistentDatabase } from "./persistentDatabase";
 import { openPersistentStore } from "./persistentStore";
-import { createPreviewApiTransport } from "./previewApiTransport";
+import {
+  createPreviewApiTransport,
+  type PreviewApiTransport,
+} from "./previewApiTransport";
 import { createPreviewClock, type PreviewClock } from "./previewClock";
 
 export type PreviewPlatform = Platform &
   SharedFakes &
-  FakeBilling & { clock: PreviewClock };
+  FakeBilling & { apiTransport: PreviewApiTransport; clock: PreviewClock };
 
 export async function createPreviewPlatform(): Promise<PreviewPlatform> {
   const clock = createPreviewClock();
@@ -27,6 +31,7 @@ export async function createPreviewPlatform(): Promise<PreviewPlatform> {
   );
   const getFileUri = (path: string): string => getObjectUrl(files.get(path));
 
+  installShareFallback();
   document.addEventListener("visibilitychange", () =>
     fakes.appLifecycle.setForeground(!document.hidden),
   );

@@ -1,15 +1,13 @@
 import type { Runtime } from "../../src/app/runtimeLoader";
-import { authServiceAtom } from "../../src/features/auth/atoms/authAtoms";
 import { fetchEmailedCode } from "../developmentApi";
 
 export const TEST_EMAIL = "listener@example.com";
 
 /** Signs in with the code that the development server or the fake server has emailed. */
 export async function signInTestAccount(
-  { context }: Runtime,
+  { auth }: Runtime,
   email = TEST_EMAIL,
 ): Promise<void> {
-  const auth = context.store.get(authServiceAtom);
   await auth.requestCode(email);
   const { code } = await fetchEmailedCode(auth.apiClient, email);
   await auth.verifyCode(email, code);

@@ -15,6 +15,7 @@ export interface SentCode {
 /** A method that needs the server rejects with ApiError. */
 export interface AuthService extends EventSource<AuthEvents>, Credentials {
   apiClient: ApiClient;
+  /** Rejects a malformed `email` with `invalid_email` before any request. */
   requestCode(email: string): Promise<SentCode>;
   verifyCode(email: string, code: string): Promise<void>;
   /** Also works offline. */

@@ -1,4 +1,5 @@
 import { createApiClient, type Credentials } from "../../../core/api/apiClient";
+import { ApiError } from "../../../core/api/ApiError";
 import {
   deleteAccount,
   requestSignInCode,
@@ -16,6 +17,7 @@ import {
 } from "../atoms/authAtoms";
 import type { AuthEvents, AuthService } from "./AuthService";
 import { readSession, type Session, writeSession } from "./sessionStorage";
+import { emailSchema } from "./signInRules";
 
 /** Restores the session from the keychain. It sends no request. */
 export async function startAuthService({
@@ -55,7 +57,11 @@ export async function startAuthService({
     ...credentials,
     addListener,
     apiClient,
-    async requestCode(email) {
+    async requestCode(emailInput) {
+      const { data: email, success } = emailSchema.safeParse(emailInput);
+      if (!success) {
+        throw new ApiError("invalid_email");
+      }
       const { resendAfterSec } = await requestSignInCode(apiClient, { email });
       return {
         email,

@@ -1,7 +1,58 @@
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { isPremiumAtom } from "../../../atoms/premiumAtoms";
+import { AppLogo } from "../../../components/AppLogo";
+import { Button } from "../../../components/Button";
+import { ScrollContent } from "../../../components/ScrollContent";
 import { StackScreen } from "../../../components/StackScreen";
+import { Text } from "../../../components/Text";
+import { spacing } from "../../../theme/spacing";
+import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
+import { BenefitList } from "../components/BenefitList";
+import { PlanPicker } from "../components/PlanPicker";
+import { SubscribedState } from "../components/SubscribedState";
+import { useRestorePurchases } from "../hooks/useRestorePurchases";
 
 export function PaywallScreen(): ReactElement {
-  return <StackScreen />;
+  const { t } = useTranslation("subscription");
+  const isPremium = useAtomValue(isPremiumAtom);
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  useSignInRedirect();
+
+  if (isPremium) {
+    return <SubscribedState />;
+  }
+  return (
+    <StackScreen
+      dismissAction="close"
+      actions={
+        <Button
+          compact
+          variant="neutralText"
+          label={t("restore.shortLabel")}
+          loading={isRestoring}
+          onPress={restorePurchases}
+        />
+      }
+    >
+      <ScrollContent contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <AppLogo size={56} />
+          <Text role="heading" variant="headlineLarge">
+            {t("headline")}
+          </Text>
+          <BenefitList />
+        </View>
+        <PlanPicker />
+      </ScrollContent>
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingBottom: 0 },
+  introduction: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.sm },
+});

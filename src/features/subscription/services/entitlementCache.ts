@@ -7,7 +7,7 @@ import type { ServiceContext } from "../../../core/ServiceContext";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { Entitlement } from "../../../models/Entitlement";
 import { accountEmailAtom } from "../../auth/atoms/authAtoms";
-import { entitlementAtom } from "../atoms/subscriptionAtoms";
+import { entitlementAtom, premiumStatusAtom } from "../atoms/subscriptionAtoms";
 import { getPremiumStatus } from "./entitlementRules";
 
 const CACHE_KEY = "entitlement";
@@ -31,6 +31,7 @@ export async function startEntitlementCache({
   function publishPremium(): void {
     const entitlement = store.get(entitlementAtom);
     const status = getPremiumStatus(entitlement, clock.getTimeMs());
+    store.set(premiumStatusAtom, status);
     store.set(isPremiumAtom, status === "active");
   }
 
