@@ -3,8 +3,14 @@ import type { AuthService } from "../features/auth/services/AuthService";
 import { startAuthService } from "../features/auth/services/startAuthService";
 import type { DownloadService } from "../features/downloads/services/DownloadService";
 import { startDownloadService } from "../features/downloads/services/startDownloadService";
+import type { ImportService } from "../features/import/services/ImportService";
+import { startImportService } from "../features/import/services/startImportService";
+import type { LibraryService } from "../features/library/services/LibraryService";
+import { startLibraryService } from "../features/library/services/startLibraryService";
 import type { PlayerService } from "../features/player/services/PlayerService";
 import { startPlayerService } from "../features/player/services/startPlayerService";
+import type { NightService } from "../features/sleep/services/NightService";
+import { startNightService } from "../features/sleep/services/startNightService";
 import { startSubscriptionService } from "../features/subscription/services/startSubscriptionService";
 import type { SubscriptionService } from "../features/subscription/services/SubscriptionService";
 import { startTimerService } from "../features/timer/services/startTimerService";
@@ -16,6 +22,9 @@ export interface Services {
   auth: AuthService;
   subscription: SubscriptionService;
   downloads: DownloadService;
+  importer: ImportService;
+  night: NightService;
+  library: LibraryService;
 }
 
 /** Starts each service after those that it depends on. */
@@ -26,6 +35,22 @@ export async function startServices(
   const timer = startTimerService(context, player);
   const auth = await startAuthService(context);
   const subscription = await startSubscriptionService(context, auth);
+  const night = await startNightService(context, player, timer);
+  // Before downloads, because it lists the book directories to find orphaned ones.
+  const importer = startImportService(context);
   const downloads = await startDownloadService(context, player);
-  return { player, timer, auth, subscription, downloads };
+  const library = startLibraryService(context, player, downloads);
+
+  downloads.addListener("timelineChanged", night.remapPositions);
+
+  return {
+    player,
+    timer,
+    auth,
+    subscription,
+    downloads,
+    importer,
+    night,
+    library,
+  };
 }

@@ -25,3 +25,15 @@ export async function listChapters(
   );
   return rows.map(parseChapterRow);
 }
+
+export async function listChapterPage(
+  executor: SqlExecutor,
+  bookId: string,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<Chapter[]> {
+  const rows = await executor.executeSql<ChapterRow>(
+    'SELECT * FROM chapters WHERE bookId = ? AND "index" >= ? ORDER BY "index" LIMIT ?',
+    [bookId, offset, limit],
+  );
+  return rows.map(parseChapterRow);
+}
