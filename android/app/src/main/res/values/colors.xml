@@ -1,4 +1,3 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="window_background">#0F0E17</color>
 </resources>
