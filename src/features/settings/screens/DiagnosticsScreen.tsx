@@ -1,7 +1,113 @@
+import { useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
 
+import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { ActionRow } from "../../../components/ActionRow";
+import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
+import { LoadErrorState } from "../../../components/LoadErrorState";
+import { RowGroup } from "../../../components/RowGroup";
+import { SectionTitle } from "../../../components/SectionTitle";
 import { StackScreen } from "../../../components/StackScreen";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { listLogEntries } from "../../../core/database/repositories/logRepository";
+import { useRunAction } from "../../../hooks/useRunAction";
+import { useServiceContext } from "../../../hooks/useServiceContext";
+import type { LogEntry } from "../../../models/LogEntry";
+import { spacing } from "../../../theme/spacing";
+import { LogEntryRow } from "../components/LogEntryRow";
+import {
+  eraseLog,
+  LOG_QUERY_KEY,
+  setDiagnosticsEnabled,
+  shareLog,
+} from "../services/diagnostics";
 
 export function DiagnosticsScreen(): ReactElement {
-  return <StackScreen />;
+  const { t } = useTranslation("settings");
+  const { database } = useServiceContext();
+  const {
+    data: entries = [],
+    status,
+    refetch,
+  } = useQuery({
+    queryKey: LOG_QUERY_KEY,
+    queryFn: () => listLogEntries(database),
+  });
+  const emptyState = useAtomValue(settingsAtom).diagnostics
+    ? "empty"
+    : "disabled";
+  const emptyContentByStatus = {
+    pending: null,
+    error: (
+      <LoadErrorState title={t("diagnostics.loadFailed")} onRetry={refetch} />
+    ),
+    success: (
+      <EmptyState
+        image="text-box-outline"
+        title={t(`diagnostics.${emptyState}.title`)}
+        message={t(`diagnostics.${emptyState}.message`)}
+      />
+    ),
+  };
+
+  return (
+    <StackScreen title={t("diagnostics.title")}>
+      <FlatList
+        data={entries}
+        renderItem={({ item }) => <LogEntryRow {...item} />}
+        ListHeaderComponent={<LogControls entries={entries} />}
+        ListEmptyComponent={emptyContentByStatus[status]}
+        contentContainerStyle={styles.content}
+      />
+    </StackScreen>
+  );
 }
+
+function LogControls({ entries }: { entries: LogEntry[] }): ReactElement {
+  const { t } = useTranslation("settings");
+  const context = useServiceContext();
+  const runAction = useRunAction();
+  const { diagnostics } = useAtomValue(settingsAtom);
+  const hasEntries = entries.length > 0;
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="text-box-search-outline"
+          title={t("diagnostics.keepLog")}
+          value={diagnostics}
+          onValueChange={(isEnabled) =>
+            runAction(setDiagnosticsEnabled(context, isEnabled))
+          }
+        />
+        {hasEntries && (
+          <ActionRow
+            icon="export-variant"
+            title={t("diagnostics.share")}
+            onPress={() => runAction(shareLog(entries))}
+          />
+        )}
+        {hasEntries && (
+          <ActionRow
+            icon="eraser"
+            title={t("diagnostics.erase")}
+            onPress={() => runAction(eraseLog(context))}
+          />
+        )}
+      </RowGroup>
+      <Footnote>{t("diagnostics.note")}</Footnote>
+      {hasEntries && (
+        <SectionTitle>{t("diagnostics.recentEvents")}</SectionTitle>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: 0 },
+});

@@ -1,7 +1,35 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { Footnote } from "../../../components/Footnote";
+import { RowGroup } from "../../../components/RowGroup";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { SectionTitle } from "../../../components/SectionTitle";
 import { StackScreen } from "../../../components/StackScreen";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { useSettings } from "../../../hooks/useSettings";
+import { PlaybackRows } from "../components/PlaybackRows";
 
 export function PlaybackSettingsScreen(): ReactElement {
-  return <StackScreen />;
+  const { t } = useTranslation("settings");
+  const [settings, changeSettings] = useSettings();
+
+  return (
+    <StackScreen title={t("playback.title")}>
+      <ScrollContent>
+        <PlaybackRows />
+        <Footnote>{t("playback.note")}</Footnote>
+        <SectionTitle>{t("playback.afterPause")}</SectionTitle>
+        <RowGroup>
+          <SwitchRow
+            icon="restore"
+            title={t("playback.smartRewind")}
+            value={settings.smartRewind}
+            onValueChange={(smartRewind) => changeSettings({ smartRewind })}
+          />
+        </RowGroup>
+        <Footnote>{t("playback.smartRewindNote")}</Footnote>
+      </ScrollContent>
+    </StackScreen>
+  );
 }

@@ -1,9 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { watchStatusAtom } from "../../../atoms/deviceAtoms";
+import { NavigationRow } from "../../../components/NavigationRow";
+import { RowGroup } from "../../../components/RowGroup";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { SectionTitle } from "../../../components/SectionTitle";
 import { TabScreen } from "../../../components/TabScreen";
+import { SubscriptionLink } from "../../subscription/components/SubscriptionLink";
+import { AppRows } from "../components/AppRows";
+import { EveningReminderRow } from "../components/EveningReminderRow";
+import { PlaybackRows } from "../components/PlaybackRows";
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("tabs.settings")} />;
+  const { t } = useTranslation(["settings", "common", "watch"]);
+  const navigation = useNavigation();
+  const watchStatus = useAtomValue(watchStatusAtom);
+
+  return (
+    <TabScreen title={t("common:tabs.settings")}>
+      <ScrollContent>
+        <SubscriptionLink />
+        <SectionTitle>{t("playback.title")}</SectionTitle>
+        <PlaybackRows>
+          <NavigationRow
+            icon="tune-variant"
+            title={t("playback.more")}
+            onPress={() => navigation.navigate("PlaybackSettings")}
+          />
+        </PlaybackRows>
+        <SectionTitle>{t("sleep.title")}</SectionTitle>
+        <RowGroup>
+          <NavigationRow
+            icon="watch-variant"
+            title={t("watch")}
+            value={t(`watch:status.${watchStatus}`)}
+            onPress={() => navigation.navigate("WatchSettings")}
+          />
+          <EveningReminderRow />
+          <NavigationRow
+            icon="weather-night"
+            title={t("sleep.more")}
+            onPress={() => navigation.navigate("SleepSettings")}
+          />
+        </RowGroup>
+        <SectionTitle>{t("app")}</SectionTitle>
+        <AppRows />
+      </ScrollContent>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,18 @@
+/** Writes the npm packages' licenses for the Licenses screen. `--check` fails when the file is stale. */
+import { readFileSync, writeFileSync } from "node:fs";
+import { parseArgs } from "node:util";
+
+import { buildLicenseIndex } from "./licenseIndex";
+import { listPackageLicenses } from "./packageLicenses";
+
+const OUTPUT_PATH = "src/features/settings/generated/licenses.json";
+
+const { values } = parseArgs({ options: { check: { type: "boolean" } } });
+const content = `${JSON.stringify(buildLicenseIndex(listPackageLicenses(".")))}\n`;
+
+if (!values.check) {
+  writeFileSync(OUTPUT_PATH, content);
+} else if (readFileSync(OUTPUT_PATH, "utf8") !== content) {
+  console.error(`${OUTPUT_PATH} is stale. Run: npm run generate:licenses`);
+  process.exitCode = 1;
+}

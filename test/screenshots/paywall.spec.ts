@@ -1,0 +1,57 @@
+import type { PreviewPage } from "../e2e/support/PreviewPage";
+import { signInDirectly } from "../e2e/support/signIn";
+import { test } from "./support/fixtures";
+
+/** Holds each request to `url` until the returned function is called. */
+async function holdRequests(app: PreviewPage, url: string) {
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await app.page.route(url, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
+
+test.beforeEach(async ({ app }) => {
+  await signInDirectly(app);
+  await app.openTab("Settings");
+  await app.pressControl(/^Dozemark Premium/);
+});
+
+test("paywall before a purchase", async ({ app, captureScreen }) => {
+  const releasePlans = await holdRequests(app, "**/plans");
+  await app.page.route("**/plans", (route) => route.abort(), { times: 1 });
+  await app.pressControl("See plans");
+  await app.getControl("Retry").scrollIntoViewIfNeeded();
+  await captureScreen("paywall-error");
+
+  await app.pressControl("Retry");
+  await captureScreen("paywall-loading");
+
+  releasePlans();
+  await app.getText("7 days free").waitFor();
+  await captureScreen("paywall-trial-eligible");
+
+  await app.pressControl("Restore");
+  await app.getText("no subscription to restore").waitFor();
+  await captureScreen("paywall-nothing-to-restore");
+
+  await app.advanceSeconds(5);
+  await app.operatePanel((panel) => panel.getByLabel("Store refuses").check());
+  await app.pressControl("Start free trial");
+  await app.getText("The store declined").waitFor();
+  await captureScreen("paywall-refused");
+});
+
+test("paywall during and after a purchase", async ({ app, captureScreen }) => {
+  const releasePurchase = await holdRequests(app, "**/dev/purchase");
+  await app.pressControl("See plans");
+  await app.pressControl("Start free trial");
+  await captureScreen("paywall-purchasing");
+
+  releasePurchase();
+  await app.getText("You have Premium").waitFor();
+  await captureScreen("paywall-subscribed");
+
+  await app.pressPanelButton("Expire Premium");
+  await app.getControl("Subscribe").waitFor();
+  await captureScreen("paywall-not-eligible");
+});
