@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactElement, useState, useSyncExternalStore } from "react";
+import { type ReactElement, useSyncExternalStore } from "react";
 
 import { formatSpeed } from "../../src/core/i18n/formatting";
 import type { NowPlayingInfo } from "../../src/core/platform/AudioSession";
@@ -31,16 +31,6 @@ export function AudioSection({ preview }: SectionProps): ReactElement {
     audioSession.subscribeToNowPlaying,
     audioSession.getNowPlaying,
   );
-  const [isInCall, setInCall] = useState(false);
-
-  function toggleCall(): void {
-    if (isInCall) {
-      audioSession.endCall();
-    } else {
-      audioSession.beginCall();
-    }
-    setInCall(!isInCall);
-  }
 
   return (
     <PanelSection title="Audio">
@@ -57,10 +47,8 @@ export function AudioSection({ preview }: SectionProps): ReactElement {
         label="Disconnect speaker"
         onClick={audioSession.disconnectRoute}
       />
-      <PanelButton
-        label={isInCall ? "End call" : "Receive call"}
-        onClick={toggleCall}
-      />
+      <PanelButton label="Receive call" onClick={audioSession.beginCall} />
+      <PanelButton label="End call" onClick={() => audioSession.endCall()} />
       <p>
         Lock screen: {nowPlaying ? describeNowPlaying(nowPlaying) : "empty"}
       </p>

@@ -43,7 +43,7 @@ export function PlayerScreen({
   const loadedBook = useAtomValue(loadedBookAtom);
   const chapter = useAtomValue(currentChapterAtom);
   const [controlsHeight, setControlsHeight] = useState(0);
-  useToastOffset(Math.max(0, controlsHeight - spacing.xl));
+  useToastOffset(Math.max(0, controlsHeight - spacing.xxl));
 
   if (!loadedBook || !chapter) {
     return <EmptyPlayer />;
