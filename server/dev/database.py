@@ -1,6 +1,5 @@
 """Creates and migrates databases for development, tests and evaluations."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
@@ -12,6 +11,7 @@ from alembic.config import Config
 from psycopg import errors, sql
 from sqlalchemy import make_url
 
+from dev.settings import DevSettings
 from dozemark.database import CONNECT_TIMEOUT_SEC
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
@@ -38,7 +38,7 @@ def prepare_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new database on the server of `DATABASE_URL`, or on the local one."""
-    server_url = os.environ.get("DATABASE_URL") or "postgresql://"
+    server_url = DevSettings().get_database_url()
     database_url = _replace_database_name(server_url, f"dozemark_tmp_{uuid4().hex}")
     prepare_database(database_url)
     try:

@@ -1,4 +1,5 @@
 from pathlib import Path
+from smtplib import SMTP_PORT
 
 from pydantic_settings import BaseSettings
 
@@ -23,7 +24,9 @@ class DevSettings(BaseSettings):
         return self.database_url or f"postgresql:///{name}"
 
 
-def build_local_settings(database_url: str, media_directory: Path, smtp_port: int) -> Settings:
+def build_local_settings(
+    database_url: str, media_directory: Path, smtp_port: int = SMTP_PORT
+) -> Settings:
     """Return settings for a server with the SMTP sink, stand-in providers and no rate limits."""
     return Settings(
         _env_file=None,

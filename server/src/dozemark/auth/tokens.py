@@ -25,5 +25,5 @@ def decode_session_id(token: str, secret: SecretStr) -> UUID:
     return UUID(claims["jti"])
 
 
-def _derive_signing_key(secret: SecretStr) -> str:
-    return compute_keyed_hash(secret, "bearer-token")
+def _derive_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(compute_keyed_hash(secret, "bearer-token"), ALGORITHM)

@@ -56,6 +56,7 @@ async def store_download_counts(
         .where(
             SearchEntry.book_id == LibriVoxBook.id,
             LibriVoxBook.archive_identifier == counts.c.identifier,
+            SearchEntry.download_count != counts.c.download_count,
         )
         .values(download_count=counts.c.download_count)
     )
