@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+from sqlalchemy import func, select, update
+from tenacity import retry, stop_after_delay, wait_fixed
+
+EMAIL = "reader@example.com"
+TIMEOUT_SEC = 60
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def build_auth_header(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
+async def move_into_past(database, column, **duration):
+    """Subtract `duration` from a timestamp column in every row."""
+    async with database.begin() as session:
+        await session.execute(
+            update(column.class_).values({column: column - timedelta(**duration)})
+        )
+
+
+async def count_rows(database, model):
+    async with database.read() as session:
+        return await session.scalar(select(func.count()).select_from(model))
+
+
+@retry(stop=stop_after_delay(TIMEOUT_SEC), wait=wait_fixed(0.05), reraise=True)
+async def wait_for_row_count(database, model, expected_count):
+    assert await count_rows(database, model) == expected_count

@@ -1,0 +1,51 @@
+import asyncio
+from functools import partial
+
+import pytest
+from typer.testing import CliRunner
+
+from dozemark.catalog.models import LibriVoxBook
+from dozemark.cli import app
+from dozemark.entitlement.schemas import PlanId
+from dozemark.services import open_services
+from tests.support.helpers import EMAIL, count_rows
+from tests.support.providers import build_records, respond_with
+
+
+@pytest.fixture
+def run_command(environment, monkeypatch, transport):
+    monkeypatch.setenv("SYNC_REQUEST_INTERVAL_SEC", "0")
+    monkeypatch.setattr("dozemark.jobs.open_services", partial(open_services, transport=transport))
+    return lambda *arguments: asyncio.to_thread(CliRunner().invoke, app, arguments)
+
+
+async def test_grant_premium_sets_the_plan_and_duration(run_command, services, user_id):
+    await run_command("grant-premium", EMAIL.upper(), "--plan", "monthly", "--days", "10")
+    entitlement = await services.entitlements.get_entitlement(user_id)
+    assert entitlement.plan == "monthly"
+    assert (entitlement.expires_at - entitlement.checked_at).days == 9
+
+
+async def test_revoke_premium_ends_it(run_command, services, user_id):
+    await services.entitlements.grant_premium(user_id, PlanId.ANNUAL)
+    await run_command("revoke-premium", EMAIL)
+    assert not (await services.entitlements.get_entitlement(user_id)).premium
+
+
+async def test_unknown_account_is_an_error(run_command):
+    result = await run_command("grant-premium", "nobody@example.com")
+    assert result.exit_code != 0
+    assert "No account" in result.output
+
+
+async def test_sync_catalog_loads_the_books(run_command, services, librivox):
+    librivox.records = build_records(2)
+    await run_command("sync-catalog", "--full")
+    assert await count_rows(services.database, LibriVoxBook) == 2
+
+
+async def test_failed_sync_is_an_error(run_command, librivox):
+    librivox.handler = respond_with(500)
+    result = await run_command("sync-catalog")
+    assert result.exit_code != 0
+    assert "HTTP 500" in result.output
