@@ -1,10 +1,11 @@
 import { z } from "zod";
 
+import { isValidTimerLength } from "../../models/SleepTimer";
+
 /** docs/watch-protocol.md defines these messages. */
 const PROTOCOL_VERSION = 1;
 const MAX_MESSAGE_LENGTH = 65_536;
 const MAX_TITLE_LENGTH = 200;
-const MAX_TIMER_MINUTES = 240;
 /** The largest value that `Date` accepts. */
 const MAX_TIME_MS = 8.64e15;
 
@@ -26,7 +27,7 @@ const commandSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("changeVolume"), stepCount: z.int() }),
   z.object({
     type: z.literal("startTimer"),
-    minutes: z.int().min(1).max(MAX_TIMER_MINUTES),
+    minutes: z.number().refine(isValidTimerLength),
   }),
 ]);
 

@@ -1,4 +1,4 @@
-import { createEventEmitter, type EventEmitter } from "../eventEmitter";
+import { createEventEmitter } from "../eventEmitter";
 import type { Clock } from "../platform/Clock";
 import type { HeartRateSourceEvents } from "../platform/HeartRateSource";
 import type { Platform } from "../platform/Platform";
@@ -6,39 +6,26 @@ import type {
   WatchConnectionEvents,
   WatchStatus,
 } from "../platform/WatchConnection";
-import { formatTimestamp } from "../time/timestamps";
 import { createCommandFilter } from "./commandFilter";
 import {
   decodeWatchMessage,
   encodePhoneState,
-  type SampleBatch,
   type WatchDisplay,
   type WatchReport,
 } from "./messages";
+import { emitSamples } from "./sampleEmission";
 import {
   type ConnectionState,
   deriveWatchStatus,
+  INITIAL_CONNECTION_STATE,
   isWatchMeasuring,
 } from "./watchStatus";
-import type { WatchTransport } from "./WatchTransport";
+import type { LinkStatus, WatchTransport } from "./WatchTransport";
 
 export type WatchAdapters = Pick<
   Platform,
   "watchConnection" | "heartRateSource"
 >;
-
-function emitSamples(
-  { emitEvent }: EventEmitter<HeartRateSourceEvents>,
-  { heartRate, motion }: SampleBatch,
-): void {
-  // Motion goes first, because it can veto a detection that a heart-rate sample would complete.
-  for (const { atMs, peakDeviationG } of motion) {
-    emitEvent("motion", { at: formatTimestamp(atMs), peakDeviationG });
-  }
-  for (const { atMs, bpm } of heartRate) {
-    emitEvent("heartRate", { at: formatTimestamp(atMs), bpm });
-  }
-}
 
 /** The phone's side of docs/watch-protocol.md. It keeps no state that must outlive the process. */
 export function createWatchAdapters(
@@ -48,13 +35,7 @@ export function createWatchAdapters(
   const events = createEventEmitter<WatchConnectionEvents>();
   const sampleEvents = createEventEmitter<HeartRateSourceEvents>();
   const acceptCommand = createCommandFilter(clock);
-  const state: ConnectionState = {
-    linkStatus: "notPaired",
-    isVersionSupported: true,
-    sensorStatus: "idle",
-    lastReportAtMs: -Infinity,
-    reportsExpectedSinceMs: null,
-  };
+  const state = { ...INITIAL_CONNECTION_STATE };
   let status: WatchStatus = state.linkStatus;
   let display: WatchDisplay | null = null;
   let shouldMeasure = false;
@@ -100,7 +81,7 @@ export function createWatchAdapters(
 
   function handleReport({ sensorStatus, batches }: WatchReport): void {
     updateState({ sensorStatus, lastReportAtMs: clock.getTimeMs() });
-    batches.forEach((batch) => emitSamples(sampleEvents, batch));
+    emitSamples(sampleEvents, batches, clock.getTimeMs());
     sendState(batches.at(-1)?.number);
   }
 
@@ -125,6 +106,17 @@ export function createWatchAdapters(
     sendState();
   }
 
+  function handleLinkStatus(linkStatus: LinkStatus): void {
+    // What one installation reported does not apply to the next.
+    const isInstalled =
+      linkStatus === "connected" || linkStatus === "unreachable";
+    sendState();
+    updateState({
+      ...(isInstalled ? {} : INITIAL_CONNECTION_STATE),
+      linkStatus,
+    });
+  }
+
   function setShouldMeasure(value: boolean): void {
     if (value !== shouldMeasure) {
       shouldMeasure = value;
@@ -134,10 +126,7 @@ export function createWatchAdapters(
   }
 
   transport.addListener("message", handleMessage);
-  transport.addListener("linkStatusChanged", (linkStatus) => {
-    sendState();
-    updateState({ linkStatus });
-  });
+  transport.addListener("linkStatusChanged", handleLinkStatus);
   clock.addListener("tick", () => updateState());
 
   return {

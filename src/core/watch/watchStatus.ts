@@ -14,6 +14,14 @@ export interface ConnectionState {
   reportsExpectedSinceMs: number | null;
 }
 
+export const INITIAL_CONNECTION_STATE: ConnectionState = {
+  linkStatus: "notPaired",
+  isVersionSupported: true,
+  sensorStatus: "idle",
+  lastReportAtMs: -Infinity,
+  reportsExpectedSinceMs: null,
+};
+
 export function isWatchMeasuring(
   { sensorStatus, lastReportAtMs }: ConnectionState,
   timeMs: number,

@@ -21,7 +21,8 @@
     <uses-library android:name="com.google.android.wearable" android:required="true" />
     <meta-data android:name="com.google.android.wearable.standalone" android:value="false" />
 
-    <activity android:name=".MainActivity" android:exported="true" android:launchMode="singleTask">
+    <!-- A health service can start only from a visible activity, which needs turnScreenOn. -->
+    <activity android:name=".MainActivity" android:exported="true" android:launchMode="singleTask" android:turnScreenOn="true">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />

@@ -1,7 +1,52 @@
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
+import { watchStatusAtom } from "../../../atoms/deviceAtoms";
+import { RowContent } from "../../../components/RowContent";
+import { RowGroup } from "../../../components/RowGroup";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { SectionTitle } from "../../../components/SectionTitle";
 import { StackScreen } from "../../../components/StackScreen";
+import { NextSteps } from "../components/NextSteps";
+import { WatchStatusCard } from "../components/WatchStatusCard";
 
 export function WatchSettingsScreen(): ReactElement {
-  return <StackScreen />;
+  const { t } = useTranslation("watch");
+  const status = useAtomValue(watchStatusAtom);
+
+  return (
+    <StackScreen title={t("title")}>
+      <ScrollContent>
+        <WatchStatusCard status={status} />
+
+        <SectionTitle>
+          {t(status === "connected" ? "bedtimeTitle" : "stepsTitle")}
+        </SectionTitle>
+        <NextSteps status={status} />
+
+        <SectionTitle>{t("notesTitle")}</SectionTitle>
+        <RowGroup>
+          {Platform.OS !== "android" && (
+            <RowContent
+              icon="chart-donut"
+              title={t("notes.activityRings.title")}
+              description={t("notes.activityRings.description")}
+            />
+          )}
+          <RowContent
+            icon="battery-heart-outline"
+            title={t("notes.battery.title")}
+            description={t("notes.battery.description")}
+          />
+          <RowContent
+            icon="shield-lock-outline"
+            title={t("notes.privacy.title")}
+            description={t("notes.privacy.description")}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </StackScreen>
+  );
 }
