@@ -47,5 +47,12 @@
       android:name=".audio.PlaybackService"
       android:exported="false"
       android:foregroundServiceType="mediaPlayback" />
+
+    <service android:name=".watch.WatchMessageService" android:exported="true">
+      <intent-filter>
+        <action android:name="com.google.android.gms.wearable.MESSAGE_RECEIVED" />
+        <data android:scheme="wear" android:host="*" android:path="/dozemark" />
+      </intent-filter>
+    </service>
   </application>
 </manifest>
