@@ -9,6 +9,8 @@ export interface FakeDatabase extends Database {
   /** Returns the committed content and rolls back an open transaction, as a killed process does. */
   exportContent(): Uint8Array;
   isInTransaction(): boolean;
+  /** Frees the WebAssembly memory, which the garbage collector does not. */
+  closeConnection(): void;
 }
 
 /** Real SQLite in memory. `onCommit` is called after each committed write. */
@@ -72,6 +74,7 @@ export function createFakeDatabase(
       isInTransaction = false;
       return content;
     },
+    closeConnection: () => requireSqlite().close(),
     isInTransaction: () => isInTransaction,
   };
 }
