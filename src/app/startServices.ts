@@ -15,6 +15,7 @@ import { startSubscriptionService } from "../features/subscription/services/star
 import type { SubscriptionService } from "../features/subscription/services/SubscriptionService";
 import { startTimerService } from "../features/timer/services/startTimerService";
 import type { TimerService } from "../features/timer/services/TimerService";
+import { startWatchService } from "../features/watch/services/startWatchService";
 
 export interface Services {
   player: PlayerService;
@@ -40,6 +41,7 @@ export async function startServices(
   const importer = startImportService(context);
   const downloads = await startDownloadService(context, player);
   const library = startLibraryService(context, player, downloads);
+  startWatchService(context, { player, timer, night });
 
   downloads.addListener("timelineChanged", night.remapPositions);
 
