@@ -12,6 +12,10 @@ import { scheduleOrphanCleanup } from "./orphanCleanup";
 
 export const MAX_BATCH_FILE_COUNT = 5000;
 
+export function formatRejection(fileName: string): string {
+  return i18n.t("import:unreadableFile", { fileName });
+}
+
 export function startImportService(context: ServiceContext): ImportService {
   const { database, logger, queryClient, store } = context;
   const { clock, documentPicker, fileSystem } = context.platform;
@@ -36,9 +40,7 @@ export function startImportService(context: ServiceContext): ImportService {
     function onFileRejected({ name }: PickedFile, error: unknown): void {
       fileNames.push(name);
       logger.logError("import.fileRejected", error);
-      showToast(context, {
-        message: i18n.t("import:unreadableFile", { fileName: name }),
-      });
+      showToast(context, { message: formatRejection(name) });
     }
 
     publishProgress(null);
