@@ -41,6 +41,12 @@ export function findLibraryBook(
   ]);
 }
 
+export async function hasBooks(executor: SqlExecutor): Promise<boolean> {
+  return (
+    (await selectFirstRow(executor, "SELECT id FROM books LIMIT 1")) !== null
+  );
+}
+
 export async function listBookIds(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.executeSql<{ id: string }>(
     "SELECT id FROM books",

@@ -1,6 +1,12 @@
+import type { EventSource } from "../../../core/eventEmitter";
 import type { Bookmark } from "../../../models/Bookmark";
 
-export interface LibraryService {
+export interface LibraryEvents {
+  /** A book was renamed or deleted. */
+  bookChanged: void;
+}
+
+export interface LibraryService extends EventSource<LibraryEvents> {
   /** Rejects unless the trimmed `title` has 1 to MAX_TITLE_LENGTH characters. */
   renameBook(bookId: string, title: string): Promise<void>;
   /** Stops the book's downloads and playback, then deletes its rows and its files. Nights keep its id. */

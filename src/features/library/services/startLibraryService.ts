@@ -13,6 +13,7 @@ import {
   updateBook,
 } from "../../../core/database/repositories/bookRepository";
 import { deleteProgressAtEnd } from "../../../core/database/repositories/libraryRepository";
+import { createEventEmitter } from "../../../core/eventEmitter";
 import { i18n } from "../../../core/i18n";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
@@ -22,7 +23,7 @@ import type { Bookmark } from "../../../models/Bookmark";
 import type { DownloadService } from "../../downloads/services/DownloadService";
 import type { PlayerService } from "../../player/services/PlayerService";
 import { libraryServiceAtom } from "../atoms/libraryAtoms";
-import type { LibraryService } from "./LibraryService";
+import type { LibraryEvents, LibraryService } from "./LibraryService";
 
 export function startLibraryService(
   context: ServiceContext,
@@ -31,12 +32,18 @@ export function startLibraryService(
 ): LibraryService {
   const { database, logger, queryClient, store } = context;
   const { clock, fileSystem } = context.platform;
+  const { addListener, emitEvent } = createEventEmitter<LibraryEvents>();
+
+  function publishBookChange(): void {
+    invalidateScope(queryClient, "books");
+    invalidateScope(queryClient, "nights");
+    emitEvent("bookChanged");
+  }
 
   async function deleteRowsAndFiles(bookId: string): Promise<void> {
     await player.unloadBook(bookId);
     await deleteBook(database, bookId);
-    invalidateScope(queryClient, "books");
-    invalidateScope(queryClient, "nights");
+    publishBookChange();
     // The book is gone either way: the next launch deletes a directory that has no row.
     await fileSystem
       .deletePath(getBookDirectory(bookId))
@@ -51,6 +58,8 @@ export function startLibraryService(
   }
 
   const service: LibraryService = {
+    addListener,
+
     async renameBook(bookId, title) {
       const length = getTitleLength(title);
       if (length === 0 || length > MAX_TITLE_LENGTH) {
@@ -59,8 +68,7 @@ export function startLibraryService(
         );
       }
       await updateBook(database, bookId, { title: normalizeTitle(title) });
-      invalidateScope(queryClient, "books");
-      invalidateScope(queryClient, "nights");
+      publishBookChange();
       await player.reloadBook(bookId);
     },
 

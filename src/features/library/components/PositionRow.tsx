@@ -1,0 +1,65 @@
+import { format } from "date-fns/format";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { IconName } from "../../../components/Icon";
+import { RowContent } from "../../../components/RowContent";
+import { Touchable } from "../../../components/Touchable";
+import { formatBookPosition } from "../../../core/time/formatting";
+import { createLocalDate } from "../../../core/time/localTime";
+import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
+import { useServiceContext } from "../../../hooks/useServiceContext";
+import { useOpenPlayer } from "../hooks/useOpenPlayer";
+
+interface PositionRowProps {
+  icon: IconName;
+  title: string;
+  entry: { bookId: string; positionSec: number; createdAt: string };
+  /** A control beside the row's button. */
+  children?: ReactNode;
+}
+
+/** A saved position. Pressing it seeks there and shows the Player. */
+export function PositionRow({
+  icon,
+  title,
+  entry: { bookId, positionSec, createdAt },
+  children,
+}: PositionRowProps): ReactElement {
+  const { t } = useTranslation("library");
+  const { clock } = useServiceContext().platform;
+  const formatClockTime = useClockTimeFormatter();
+  const openPlayer = useOpenPlayer();
+  const timeMs = Date.parse(createdAt);
+  const localDate = createLocalDate(timeMs, clock.getUtcOffsetMin(timeMs));
+
+  function seekToEntry(): void {
+    openPlayer(async (player) => {
+      await player.loadBook(bookId);
+      await player.seekToPosition(positionSec);
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={seekToEntry} style={styles.button}>
+        <RowContent
+          icon={icon}
+          title={title}
+          description={t("savedPosition", {
+            position: formatBookPosition(positionSec),
+            date: format(localDate, "d MMM"),
+            time: formatClockTime(timeMs),
+          })}
+        />
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  button: { flex: 1 },
+});
