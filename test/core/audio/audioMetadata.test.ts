@@ -44,6 +44,14 @@ it("reads the markers in seconds", async () => {
   expect(markers.at(-1)).toEqual({ title: "Night 12", startSec: 22 });
 });
 
+it("accepts a stream whose last frame is truncated", async () => {
+  const content = readAudioFixture("untagged.aac").slice(0, -10);
+
+  const { durationSec } = await readAudioMetadata(storeContent(content), PATH);
+
+  expect(durationSec).toBeCloseTo(2, 0);
+});
+
 it("reads the cover", async () => {
   const { cover } = await readFixtureMetadata("twelve-chapters.m4b");
 

@@ -1,0 +1,78 @@
+import type { BookFile } from "../../../../src/features/import/services/bookAssembly";
+import {
+  getGroupKey,
+  sortBookFiles,
+} from "../../../../src/features/import/services/fileGrouping";
+import { buildBookFile } from "../buildBookFile";
+
+function countBooks(...files: Partial<BookFile>[]) {
+  return new Set(files.map(buildBookFile).map(getGroupKey)).size;
+}
+
+function sortNames(...files: Partial<BookFile>[]) {
+  return sortBookFiles(files.map(buildBookFile)).map(({ name }) => name);
+}
+
+describe("grouping", () => {
+  it("separates different albums", () => {
+    expect(countBooks({ album: "Emma" }, { album: "Walden" })).toBe(2);
+  });
+
+  it.each(["Emma, Part 2", "Emma (part 2 of 3)", "Emma - Disc 2", "EMMA CD2"])(
+    "puts the album %s with Emma",
+    (album) => {
+      expect(countBooks({ album: "Emma" }, { album })).toBe(1);
+    },
+  );
+
+  it("does not take the end of a word for a part suffix", () => {
+    expect(countBooks({ album: "Rampart 1" }, { album: "Rampart 2" })).toBe(2);
+  });
+
+  it("makes each M4B without an album its own book", () => {
+    expect(
+      countBooks(
+        { name: "a.m4b", extension: "m4a" },
+        { name: "b.M4B", extension: "m4a" },
+      ),
+    ).toBe(2);
+  });
+
+  it("makes the other untagged files one book", () => {
+    expect(
+      countBooks({ name: "a.mp3" }, { name: "b.m4a", extension: "m4a" }),
+    ).toBe(1);
+  });
+});
+
+describe("order", () => {
+  it("sorts by the album's part before the track", () => {
+    expect(
+      sortNames(
+        { name: "a", album: "Emma, Part 2", trackNumber: 1 },
+        { name: "b", album: "Emma, Part 1", trackNumber: 2 },
+      ),
+    ).toEqual(["b", "a"]);
+  });
+
+  it("sorts by disc before track", () => {
+    expect(
+      sortNames(
+        { name: "a", discNumber: 2, trackNumber: 1 },
+        { name: "b", discNumber: 1, trackNumber: 2 },
+      ),
+    ).toEqual(["b", "a"]);
+  });
+
+  it("sorts by track before file name", () => {
+    expect(
+      sortNames({ name: "a", trackNumber: 2 }, { name: "b", trackNumber: 1 }),
+    ).toEqual(["b", "a"]);
+  });
+
+  it("sorts file names in natural order", () => {
+    expect(
+      sortNames({ name: "10.mp3" }, { name: "2.mp3" }, { name: "1.mp3" }),
+    ).toEqual(["1.mp3", "2.mp3", "10.mp3"]);
+  });
+});
