@@ -11,10 +11,22 @@ export async function renderApp(app: TestApp) {
   await performAction(flushPromises);
 }
 
-/** Presses a control. On iOS, which Jest simulates, a tab has the role "button". */
 export async function pressControl(name: string | RegExp, role = "button") {
   const control = await screen.findByRole(role, { name });
   await performAction(() => fireEvent.press(control));
   // A screen that the press opened has only now started its queries.
+  await performAction(flushPromises);
+}
+
+export async function openTab(name: string) {
+  // A screen may have a button of the same name, before the bar.
+  const tab = screen.getAllByRole("button", { name }).at(-1);
+  // Paper's bar ignores presses until it has been measured.
+  await performAction(() =>
+    fireEvent(tab, "layout", {
+      nativeEvent: { layout: { width: 390, height: 80 } },
+    }),
+  );
+  await performAction(() => fireEvent.press(tab));
   await performAction(flushPromises);
 }
