@@ -4,30 +4,20 @@ import { useCallback } from "react";
 import { dismissToast } from "../../../atoms/toastAtoms";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 
-/** Dims the display while the screen is focused and the app is in the foreground. */
+/** Dims the display while the screen is focused, and removes a toast that would light it up. */
 export function useDimmedScreen(): void {
   const context = useServiceContext();
 
   useFocusEffect(
     useCallback(() => {
-      const { logger } = context;
-      const { appLifecycle, display } = context.platform;
-      const dimScreen = (): void =>
-        logger.logRejection("display.dimFailed", display.dimScreen());
-      const restoreScreen = (): void =>
-        logger.logRejection("display.restoreFailed", display.restoreScreen());
-      // iOS keeps an app's brightness after the listener has left the app.
-      const subscriptions = [
-        appLifecycle.addListener("enteredBackground", restoreScreen),
-        appLifecycle.addListener("enteredForeground", dimScreen),
-      ];
-
+      const { logger, platform } = context;
       dismissToast(context);
-      dimScreen();
-      return () => {
-        subscriptions.forEach((unsubscribe) => unsubscribe());
-        restoreScreen();
-      };
+      logger.logRejection("display.dimFailed", platform.display.dimScreen());
+      return () =>
+        logger.logRejection(
+          "display.restoreFailed",
+          platform.display.restoreScreen(),
+        );
     }, [context]),
   );
 }
