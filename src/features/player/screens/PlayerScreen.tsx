@@ -67,6 +67,7 @@ export function PlayerScreen({
         {reminder}
         <BookArtwork book={book} />
         <View
+          style={styles.controls}
           onLayout={(event) =>
             setControlsHeight(event.nativeEvent.layout.height)
           }
@@ -99,9 +100,11 @@ export function PlayerScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: {
-    gap: spacing.sm,
+    gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  // The chapter button's own padding separates it from the title.
+  controls: { marginTop: -spacing.lg },
   actions: { flexDirection: "row", flexWrap: "wrap" },
 });
