@@ -48,8 +48,8 @@ export function createSleepDetector(
   let sessionStartMs = nightStartMs;
   let lastCommandMs = nightStartMs;
   let newestSampleMs = nightStartMs;
-  /** When the next sample is due. Later epochs wait, because their samples may be in a pending batch. */
-  let deliveredUntilMs = nightStartMs;
+  let lastAddedSampleMs = -Infinity;
+  let shortestIntervalMs = MS_PER_MINUTE;
   /** One per evaluated epoch of the session, so that evaluation can resume from any of them. */
   let stabilityStates: StabilityState[] = [];
 
@@ -99,11 +99,12 @@ export function createSleepDetector(
         return false;
       }
       invalidateEpochsFrom(timeMs);
-      if (timeMs > newestSampleMs) {
-        deliveredUntilMs =
-          timeMs + Math.min(timeMs - newestSampleMs, MS_PER_MINUTE);
-        newestSampleMs = timeMs;
-      }
+      newestSampleMs = Math.max(newestSampleMs, timeMs);
+      shortestIntervalMs = Math.min(
+        shortestIntervalMs,
+        Math.abs(timeMs - lastAddedSampleMs),
+      );
+      lastAddedSampleMs = timeMs;
       return true;
     },
 
@@ -128,6 +129,8 @@ export function createSleepDetector(
     },
 
     detectSleep(timeMs) {
+      // Later epochs wait, because a batch that is still in transit may hold samples for them.
+      const deliveredUntilMs = newestSampleMs + shortestIntervalMs;
       let detection: SleepDetection | null = null;
       while (
         !detection &&
