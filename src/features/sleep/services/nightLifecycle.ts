@@ -15,11 +15,12 @@ import { startAutoPause } from "./autoPause";
 import { createHeartRateMonitor } from "./heartRateMonitor";
 import { type BookPosition, findPositionAt } from "./listeningSegments";
 import { getResumingChanges, type NightRecording } from "./nightOpening";
+import { recoverPause } from "./nightRecovery";
 import { getAutomaticEndMs, PAUSE_GRACE_PERIOD_MS } from "./nightSchedule";
 import type { NightStore } from "./nightStore";
 import { getPlayerPosition, type SegmentRecorder } from "./segmentRecorder";
 
-/** Playback resumes by itself after the two missing reasons, so they do not pause a night. */
+/** The excluded reasons do not pause a night, because playback resumes by itself after them. */
 const PAUSE_REASONS: Record<
   Exclude<StopReason, "interruption" | "waitingForDownload">,
   PauseReason | null
@@ -41,6 +42,11 @@ export interface NightLifecycle {
   /** Continues the night of an earlier process, paused where `lastProgress` was saved. */
   restoreNight(recording: NightRecording, lastProgress: Progress | null): void;
   endNight(): void;
+  /**
+   * Stops the measurement and ends the night once a pause has lasted long enough. A suspended app
+   * gets no tick, so each event that can wake it calls this first.
+   */
+  applyDeadlines(): void;
 }
 
 export function startNightLifecycle(
@@ -70,11 +76,11 @@ export function startNightLifecycle(
 
   function pauseNight(
     night: Night,
-    pause: Omit<NightPause, "nightId">,
+    pause: NightPause,
     position: BookPosition | null,
   ): void {
     nightStore.bufferWrite((transaction) =>
-      insertNightPauses(transaction, [{ ...pause, nightId: night.id }]),
+      insertNightPauses(transaction, [pause]),
     );
     changeNight({
       state: "paused",
@@ -97,7 +103,6 @@ export function startNightLifecycle(
     }
   }
 
-  /** A suspended app gets no tick, so each event that can wake it calls this first. */
   function applyDeadlines(): void {
     const night = getActiveNight();
     if (!night || stoppedAtMs === null) {
@@ -142,29 +147,12 @@ export function startNightLifecycle(
       return;
     }
     const pause = {
+      nightId: night.id,
       at: formatTimestamp(stoppedAtMs),
       reason: PAUSE_REASONS[reason],
       sleepOnsetAt: autoPause.confirmDetection(),
     };
     pauseNight(night, pause, getPlayerPosition(player));
-  }
-
-  function pauseKilledNight(night: Night, lastProgress: Progress | null): void {
-    if (lastProgress) {
-      recorder.extendSegment(lastProgress, Date.parse(lastProgress.updatedAt));
-    }
-    const segments = recorder.getSegments();
-    const at = segments.at(-1)?.endedAt ?? night.startedAt;
-    const isSessionOnset = (night.sleepOnsetAt ?? "") >= (night.pausedAt ?? "");
-    pauseNight(
-      night,
-      {
-        at,
-        reason: night.state === "asleepDetected" ? "autoSleep" : null,
-        sleepOnsetAt: isSessionOnset ? night.sleepOnsetAt : null,
-      },
-      findPositionAt(segments, Date.parse(at)),
-    );
   }
 
   player.addListener("started", handlePlaybackStart);
@@ -173,6 +161,8 @@ export function startNightLifecycle(
   appLifecycle.addListener("enteredForeground", applyDeadlines);
 
   return {
+    applyDeadlines,
+
     endNight() {
       applyDeadlines();
       endNight(clock.getTimeMs());
@@ -194,13 +184,17 @@ export function startNightLifecycle(
     },
 
     restoreNight(recording, lastProgress) {
+      const { night } = recording;
       loadRecording(recording);
-      if (recording.night.state !== "paused") {
-        pauseKilledNight(recording.night, lastProgress);
+      if (night.state !== "paused") {
+        const pause = recoverPause(night, recorder, lastProgress);
+        const position = findPositionAt(
+          recorder.getSegments(),
+          Date.parse(pause.at),
+        );
+        pauseNight(night, pause, position);
       }
-      stoppedAtMs = Date.parse(
-        getActiveNight()?.pausedAt ?? recording.night.startedAt,
-      );
+      stoppedAtMs = Date.parse(getActiveNight()?.pausedAt ?? night.startedAt);
       applyDeadlines();
       // A Play from a headset may have launched this process.
       if (player.getPlaybackState().isPlaying) {

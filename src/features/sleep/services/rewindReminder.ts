@@ -84,6 +84,12 @@ export function startRewindReminder(
   enqueueUpdate();
   store.sub(reminderOfferAtom, enqueueUpdate);
   store.sub(isReminderEnabledAtom, () => requestReminderPermission(context));
+  // A night that starts from the watch cannot prompt. Once it has ended, the listener is awake.
+  platform.appLifecycle.addListener("enteredForeground", () => {
+    if (store.get(reminderOfferAtom)?.night.state === "ended") {
+      requestReminderPermission(context);
+    }
+  });
   notificationScheduler.addListener("pressed", ({ notificationId }) => {
     if (notificationId === NOTIFICATION_ID) {
       logger.logRejection("reminder.openFailed", handlePress());

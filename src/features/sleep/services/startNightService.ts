@@ -87,7 +87,10 @@ export async function startNightService(
     if (blocker !== null || bookId === undefined) {
       throw new Error(`Cannot start a night: ${blocker}`);
     }
-    lifecycle.endNight();
+    lifecycle.applyDeadlines();
+    if (getActiveNight()) {
+      return player.startPlayback(origin);
+    }
     const startMs = clock.getTimeMs();
     const night = createNight(getNightPeriod(clock, startMs), startMs, bookId);
     const recording = await nightStore.runTransaction((transaction) =>
