@@ -92,7 +92,10 @@ export function HeartRateSection({ preview }: SectionProps): ReactElement {
           onClick={() => selectFeed(name, buildFeed())}
         />
       ))}
-      <p>Or a CSV file with the columns elapsed_sec and bpm</p>
+      <p>
+        Or a CSV file of elapsed_sec and bpm. Choose it before Start night to
+        align it with the night’s minutes.
+      </p>
       <input
         type="file"
         accept=".csv"

@@ -7,6 +7,9 @@ import type { FeedSample } from "../fakes/fakeHeartRateSource";
 const MAX_ELAPSED_SEC = 48 * SECONDS_PER_HOUR;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
+/** Locales that separate cells with semicolons write 1500 as "1.500". */
+const GROUPED_THOUSANDS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+
 export interface MotionRow {
   elapsedSec: number;
   peakDeviationG: number;
@@ -23,6 +26,7 @@ function createCsvRow<Column extends string>(
   header: string[],
   cells: string[],
   rowNumber: number,
+  delimiter: string,
 ): CsvRow<Column> {
   // An unquoted decimal comma shifts the later values into the wrong columns.
   if (cells.slice(header.length).some((cell) => cell !== "")) {
@@ -46,6 +50,11 @@ function createCsvRow<Column extends string>(
         `Row ${rowNumber}: ${column} must be a number such as 1234.5, got "${text}"`,
       );
     }
+    if (delimiter === ";" && GROUPED_THOUSANDS_PATTERN.test(text)) {
+      throw new Error(
+        `Row ${rowNumber}: ${column} "${text}" is ambiguous. Remove the thousands separator, or separate the cells with commas.`,
+      );
+    }
     if (Number(text) > maxValue) {
       throw new RangeError(
         `Row ${rowNumber}: ${column} must be at most ${maxValue}, got ${text}`,
@@ -62,12 +71,13 @@ function parseRows<Column extends string>(
   text: string,
   columns: Column[],
 ): CsvRow<Column>[] {
+  const normalizedText = text.replace(/\r\n?/g, "\n");
   // Guessed in a separate pass, because empty rows mislead the guess but count as rows.
-  const { delimiter } = Papa.parse(text, {
+  const { delimiter } = Papa.parse(normalizedText, {
     preview: 1,
     skipEmptyLines: "greedy",
   }).meta;
-  const { data, errors } = Papa.parse<string[]>(text, {
+  const { data, errors } = Papa.parse<string[]>(normalizedText, {
     delimiter,
     transform: (cell) => cell.trim(),
   });
@@ -88,7 +98,7 @@ function parseRows<Column extends string>(
   const header = getColumnNames(data[headerIndex]);
   return data.flatMap((cells, index) =>
     index > headerIndex && cells.some((cell) => cell !== "")
-      ? [createCsvRow<Column>(header, cells, index + 1)]
+      ? [createCsvRow<Column>(header, cells, index + 1, delimiter)]
       : [],
   );
 }
