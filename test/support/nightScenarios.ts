@@ -2,9 +2,13 @@ import type { FeedSample } from "../../dev/fakes/fakeHeartRateSource";
 import { buildStepFeed } from "../../dev/samples/heartRateFeeds";
 import { setPremium } from "../../dev/samples/premium";
 import { listNightHistory } from "../../src/core/database/repositories/nightHistoryRepository";
+import { insertNights } from "../../src/core/database/repositories/nightRepository";
 import { latestNightAtom } from "../../src/features/sleep/atoms/nightAtoms";
 import { findNightDetail } from "../../src/features/sleep/services/nightDetail";
+import { createNight } from "../../src/features/sleep/services/nightOpening";
+import { getNightPeriod } from "../../src/features/sleep/services/nightSchedule";
 import {
+  addBook,
   advanceMinutes,
   advanceSeconds,
   launchPlayingApp,
@@ -64,6 +68,32 @@ export async function launchAutoPausedApp(
   const app = await launchFadingApp(options);
   await advanceSeconds(app, 15);
   return app;
+}
+
+/** Stores last night, ended with an open offer at 3600 s, and loads its book at the pause at 5400 s. */
+export async function addPastNight(app: TestApp) {
+  const { book } = await addBook(app);
+  const startMs = Date.parse("2027-01-06T22:00Z");
+  await insertNights(app.context.database, [
+    {
+      ...createNight(
+        getNightPeriod(app.platform.clock, startMs),
+        startMs,
+        book.id,
+      ),
+      state: "ended",
+      endedAt: "2027-01-07T07:00:00.000Z",
+      sleepOnsetAt: "2027-01-06T22:20:00.000Z",
+      sleepOnsetPositionSec: 3600,
+      pausedAt: "2027-01-06T22:50:00.000Z",
+      pausedPositionSec: 5400,
+      pauseReason: "autoSleep",
+      rewindOfferState: "offered",
+    },
+  ]);
+  await app.player.restorePosition(book.id, 5400);
+  await app.night.reloadLatestNight();
+  return getLatestNight(app);
 }
 
 export function getLatestNight({ context }: TestApp) {

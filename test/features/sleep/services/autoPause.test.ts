@@ -1,0 +1,204 @@
+import { BLUETOOTH_ROUTE } from "../../../../dev/fakes/fakeAudioSession";
+import {
+  buildFeed,
+  buildStepFeed,
+} from "../../../../dev/samples/heartRateFeeds";
+import { setPremium } from "../../../../dev/samples/premium";
+import {
+  getLatestNight,
+  launchAutoPausedApp,
+  launchFadingApp,
+  launchNightApp,
+  listStoredNights,
+  readLatestNightDetail,
+} from "../../../support/nightScenarios";
+import { advanceMinutes, advanceSeconds } from "../../../support/testApp";
+
+test.each([
+  ["a clean signal", 10, {}],
+  ["±2 bpm of noise", 10, { noiseBpm: 2 }],
+  ["a 20-minute baseline", 20, {}],
+  ["a noisy 20-minute baseline", 20, { noiseBpm: 2 }],
+  ["one sample a minute", 10, { intervalSec: 60 }],
+])(
+  "records the start of the low window and pauses, with %s",
+  async (_variant, onsetMin, options) => {
+    const app = await launchNightApp({
+      feed: buildStepFeed(onsetMin, options),
+    });
+    await advanceMinutes(app, onsetMin + 11);
+
+    expect(app.platform.audioEngine.isPlaying()).toBe(false);
+    expect(await listStoredNights(app)).toMatchObject([
+      {
+        state: "paused",
+        sleepOnsetAt: `2027-01-07T22:${onsetMin}:00.000Z`,
+        sleepOnsetPositionSec: onsetMin * 60,
+        pausedPositionSec: onsetMin * 60 + 620,
+        pauseReason: "autoSleep",
+        rewindOfferState: "offered",
+      },
+    ]);
+  },
+);
+
+test("fades over 20 s", async () => {
+  const app = await launchFadingApp();
+  expect(getLatestNight(app).state).toBe("asleepDetected");
+  expect(app.platform.audioEngine.getGain()).toBeCloseTo(0.75);
+});
+
+test.each(["screen", "remote", "watch"] as const)(
+  "the onset is not before a %s command",
+  async (origin) => {
+    const app = await launchNightApp();
+    await advanceMinutes(app, 14.5);
+    await app.player.setVolume(-3, origin);
+    await advanceMinutes(app, 11);
+    expect(getLatestNight(app).sleepOnsetAt).toBe("2027-01-07T22:15:00.000Z");
+  },
+);
+
+test.each([
+  ["Play", (app) => app.player.startPlayback("remote")],
+  ["a skip", (app) => app.player.skipBySeconds(-30, "watch")],
+  ["a seek", (app) => app.player.seekToPosition(100)],
+  ["a speed change", (app) => app.player.setSpeed(1.5)],
+  ["a volume change", (app) => app.player.setVolume(0)],
+  ["ending the night", (app) => app.night.endNight()],
+])(
+  "%s during the fade cancels the detection and restores the volume",
+  async (_command, sendCommand) => {
+    const app = await launchFadingApp();
+    await sendCommand(app);
+    await advanceMinutes(app, 2);
+
+    expect(app.platform.audioEngine.isPlaying()).toBe(true);
+    expect(app.platform.audioEngine.getGain()).toBe(1);
+    expect(await listStoredNights(app)).toMatchObject([
+      { sleepOnsetAt: null, rewindOfferState: "none" },
+    ]);
+  },
+);
+
+test.each([
+  ["user", (app) => app.player.pausePlayback()],
+  ["speakerLost", (app) => app.platform.audioSession.disconnectRoute()],
+])(
+  "a %s pause during the fade keeps the onset and its offer",
+  async (pauseReason, stopPlayback) => {
+    const app = await launchFadingApp();
+    app.platform.audioSession.selectRoute(BLUETOOTH_ROUTE);
+    await stopPlayback(app);
+    await app.player.startPlayback();
+    expect(getLatestNight(app)).toMatchObject({
+      pauseReason,
+      sleepOnsetPositionSec: 600,
+      rewindOfferState: "offered",
+    });
+  },
+);
+
+test("a fade that a call interrupted starts again after it", async () => {
+  const app = await launchFadingApp();
+  app.platform.audioSession.beginCall();
+  await advanceSeconds(app, 30);
+  app.platform.audioSession.endCall();
+  await advanceSeconds(app, 20);
+  expect(getLatestNight(app)).toMatchObject({
+    pauseReason: "autoSleep",
+    sleepOnsetPositionSec: 600,
+  });
+});
+
+test("a low heart rate during a call is not sleep", async () => {
+  const app = await launchNightApp();
+  await advanceMinutes(app, 9);
+  app.platform.audioSession.beginCall();
+  await advanceMinutes(app, 12);
+  app.platform.audioSession.endCall();
+  await advanceMinutes(app, 2);
+  expect(getLatestNight(app)).toMatchObject({
+    state: "listening",
+    sleepOnsetAt: null,
+  });
+});
+
+test("movement from the watch delays the pause", async () => {
+  const app = await launchNightApp();
+  await advanceMinutes(app, 15);
+  app.platform.heartRateSource.emitEvent("motion", {
+    at: "2027-01-07T22:14:10.000Z",
+    peakDeviationG: 0.3,
+  });
+  await advanceMinutes(app, 11);
+  expect(getLatestNight(app).pausedAt).toBe("2027-01-07T22:25:20.000Z");
+});
+
+test("pauses although the entitlement expired during the night", async () => {
+  const app = await launchNightApp();
+  await setPremium(app, false);
+  await advanceMinutes(app, 21);
+  expect(getLatestNight(app).pauseReason).toBe("autoSleep");
+});
+
+describe("a second detection", () => {
+  /** Plays from 22:20:20, with an onset at 22:25:20 and a pause at 22:35:40. */
+  async function replaySecondSession(app) {
+    await app.player.startPlayback();
+    app.platform.heartRateSource.replayFeed(
+      buildFeed([
+        { durationMin: 5, bpm: 70 },
+        { durationMin: 30, bpm: 60 },
+      ]),
+    );
+    await advanceMinutes(app, 16);
+  }
+
+  test("keeps one night with the first onset and the latest pause", async () => {
+    const app = await launchAutoPausedApp();
+    await replaySecondSession(app);
+    expect(await listStoredNights(app)).toMatchObject([
+      {
+        sleepOnsetPositionSec: 600,
+        pausedAt: "2027-01-07T22:35:40.000Z",
+        pauseReason: "autoSleep",
+      },
+    ]);
+  });
+
+  test("stores each session's own onset with its pause", async () => {
+    const app = await launchAutoPausedApp();
+    await replaySecondSession(app);
+    expect((await readLatestNightDetail(app)).pauses).toMatchObject([
+      {
+        sleepOnsetAt: "2027-01-07T22:10:00.000Z",
+        at: "2027-01-07T22:20:20.000Z",
+      },
+      {
+        sleepOnsetAt: "2027-01-07T22:25:20.000Z",
+        at: "2027-01-07T22:35:40.000Z",
+      },
+    ]);
+  });
+
+  test("replaces the onset after a rewind, and opens a new offer", async () => {
+    const app = await launchAutoPausedApp();
+    await app.night.rewindToOnset(app.nightId);
+    await replaySecondSession(app);
+    expect(getLatestNight(app)).toMatchObject({
+      sleepOnsetPositionSec: 900,
+      rewindOfferState: "offered",
+    });
+  });
+
+  test("does not reopen a dismissed offer", async () => {
+    const app = await launchAutoPausedApp();
+    await app.night.dismissOffer(app.nightId);
+    await replaySecondSession(app);
+    expect(getLatestNight(app)).toMatchObject({
+      sleepOnsetPositionSec: 600,
+      rewindOfferState: "dismissed",
+    });
+  });
+});

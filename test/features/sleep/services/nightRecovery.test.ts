@@ -1,0 +1,93 @@
+import { buildFeed } from "../../../../dev/samples/heartRateFeeds";
+import {
+  getLatestNight,
+  launchAutoPausedApp,
+  launchFadingApp,
+  launchNightApp,
+  listStoredNights,
+  readLatestNightDetail,
+} from "../../../support/nightScenarios";
+import {
+  advanceMinutes,
+  advanceSeconds,
+  relaunchApp,
+} from "../../../support/testApp";
+
+describe("after a kill at 22:11:22 while listening", () => {
+  let app;
+
+  beforeEach(async () => {
+    const killedApp = await launchNightApp();
+    await advanceSeconds(killedApp, 682);
+    app = await relaunchApp(killedApp, {
+      timeMs: Date.parse("2027-01-07T22:30Z"),
+    });
+  });
+
+  test("nothing plays by itself", async () => {
+    await advanceSeconds(app, 5);
+    expect(app.platform.audioEngine.isPlaying()).toBe(false);
+  });
+
+  test("the night is paused at the last saved progress", async () => {
+    expect(await listStoredNights(app)).toMatchObject([
+      {
+        state: "paused",
+        pausedAt: "2027-01-07T22:11:20.000Z",
+        pausedPositionSec: 680,
+        listenedSec: 680,
+      },
+    ]);
+  });
+
+  test("the night has its samples", async () => {
+    expect(
+      (await readLatestNightDetail(app)).heartRateMeans.length,
+    ).toBeGreaterThanOrEqual(22);
+  });
+
+  test("Play continues with the stored baseline and finds the exact onset position", async () => {
+    await app.player.startPlayback();
+    app.platform.heartRateSource.replayFeed(
+      buildFeed([
+        { durationMin: 2, bpm: 66 },
+        { durationMin: 20, bpm: 60 },
+      ]),
+    );
+    await advanceMinutes(app, 13);
+    expect(getLatestNight(app)).toMatchObject({
+      pauseReason: "autoSleep",
+      sleepOnsetPositionSec: 800,
+    });
+  });
+});
+
+test("a kill during the fade keeps the onset and its offer", async () => {
+  const app = await relaunchApp(await launchFadingApp());
+  expect(await readLatestNightDetail(app)).toMatchObject({
+    night: {
+      state: "paused",
+      sleepOnsetPositionSec: 600,
+      rewindOfferState: "offered",
+    },
+    pauses: [{ reason: "autoSleep", sleepOnsetAt: "2027-01-07T22:10:00.000Z" }],
+  });
+});
+
+test("a kill in a resumed session gives that session no onset", async () => {
+  const killedApp = await launchAutoPausedApp();
+  await killedApp.player.startPlayback();
+  await advanceMinutes(killedApp, 1);
+  const { pauses } = await readLatestNightDetail(await relaunchApp(killedApp));
+  expect(pauses[1]).toMatchObject({ reason: null, sleepOnsetAt: null });
+});
+
+test("a killed night has ended by the next morning's launch", async () => {
+  const app = await relaunchApp(await launchNightApp(), {
+    timeMs: Date.parse("2027-01-08T09:00Z"),
+  });
+  expect(getLatestNight(app)).toMatchObject({
+    state: "ended",
+    endedAt: "2027-01-08T07:00:00.000Z",
+  });
+});
