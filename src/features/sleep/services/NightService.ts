@@ -1,6 +1,7 @@
 import type { Night } from "../../../models/Night";
+import type { TimelineChange } from "../../../models/TimelineChange";
 import type { CommandOrigin } from "../../player/services/PlayerService";
-import type { BookPosition, PositionMapping } from "./listeningSegments";
+import type { BookPosition } from "./listeningSegments";
 
 /** Why a night cannot start. */
 export type NightBlocker =
@@ -50,5 +51,5 @@ export interface NightService {
   /** Reads the latest night and its offer again, after nights or books changed outside this service. */
   reloadLatestNight(): Promise<void>;
   /** Keeps the latest night's positions on the same audio after a book's chapter durations changed. */
-  remapPositions(change: PositionMapping): void;
+  remapPositions(change: TimelineChange): void;
 }

@@ -7,11 +7,6 @@ export interface BookPosition {
   positionSec: number;
 }
 
-export interface PositionMapping {
-  bookId: string;
-  mapPosition(positionSec: number): number;
-}
-
 /** The position at `timeMs` if `segment` plays until then. */
 export function extrapolatePositionSec(
   { startedAt, startPositionSec, speed }: ListeningSegment,

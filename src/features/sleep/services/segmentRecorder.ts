@@ -2,12 +2,9 @@ import { saveListeningSegments } from "../../../core/database/repositories/night
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { ListeningSegment } from "../../../models/ListeningSegment";
+import type { TimelineChange } from "../../../models/TimelineChange";
 import type { PlayerService } from "../../player/services/PlayerService";
-import {
-  type BookPosition,
-  extrapolatePositionSec,
-  type PositionMapping,
-} from "./listeningSegments";
+import { type BookPosition, extrapolatePositionSec } from "./listeningSegments";
 import type { NightStore, NightWrite } from "./nightStore";
 
 /** A position further than this from a segment's course, as after a stall, starts a new segment. */
@@ -22,7 +19,7 @@ export interface SegmentRecorder {
   stopRecording(): void;
   /** Extends the last segment to `timeMs` if `position` is on its course, and returns whether it is. */
   extendSegment(position: BookPosition, timeMs: number): boolean;
-  remapPositions(mapping: PositionMapping): void;
+  remapPositions(change: TimelineChange): void;
 }
 
 export function getPlayerPosition(player: PlayerService): BookPosition | null {

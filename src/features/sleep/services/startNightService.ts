@@ -7,6 +7,7 @@ import {
 import { findLatestProgress } from "../../../core/database/repositories/progressRepository";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { createTaskQueue } from "../../../core/taskQueue";
+import type { TimelineChange } from "../../../models/TimelineChange";
 import type {
   CommandOrigin,
   PlayerService,
@@ -23,7 +24,6 @@ import {
   offerBookAtom,
   offerBookIdAtom,
 } from "../atoms/rewindAtoms";
-import type { PositionMapping } from "./listeningSegments";
 import { startMorningSummary } from "./morningSummary";
 import { startNightLifecycle } from "./nightLifecycle";
 import { createNight, openNight, readNightRecording } from "./nightOpening";
@@ -100,12 +100,12 @@ export async function startNightService(
     requestReminderPermission(context);
   }
 
-  function remapPositions(mapping: PositionMapping): void {
+  function remapPositions(change: TimelineChange): void {
     const mapNullablePosition = (positionSec: number | null): number | null =>
-      positionSec === null ? null : mapping.mapPosition(positionSec);
+      positionSec === null ? null : change.mapPosition(positionSec);
     const night = store.get(latestNightAtom);
-    recorder.remapPositions(mapping);
-    if (night?.bookId === mapping.bookId) {
+    recorder.remapPositions(change);
+    if (night?.bookId === change.bookId) {
       nightStore.changeNight({
         sleepOnsetPositionSec: mapNullablePosition(night.sleepOnsetPositionSec),
         pausedPositionSec: mapNullablePosition(night.pausedPositionSec),
