@@ -66,7 +66,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
+    justifyContent: "space-evenly",
+    // On a narrow phone the five buttons need the screen's margins to stay apart.
+    marginHorizontal: -spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
