@@ -25,6 +25,11 @@ module.exports = {
   testMatch: ["<rootDir>/test/**/*.test.ts?(x)"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setupJest.ts"],
+  moduleNameMapper: {
+    // Metro bundles this component's source. Its CommonJS build hides the gesture callbacks from the worklets plugin.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transform: {
     "\\.(ttf|m4a|m4b|mp3|ogg|opus)$":
       "@react-native/jest-preset/jest/assetFileTransformer.js",
