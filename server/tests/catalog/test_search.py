@@ -16,6 +16,8 @@ DETECTIVE_FICTION_ID = 22
         ("The Secret Garden", "secert gadren"),
         ("The Secret Garden", "secrt gar"),
         ("The Secret Garden", "garden by MARSH"),
+        ("Moby Dick", "moby dik"),
+        ("Tales by H. G. Wells", "hg wells"),
         ("Pride & Prejudice", "the pride and prejudice"),
         ("Contes de la Bécasse", "becasse"),
         ("Contes de la Becasse", "bécasse"),
@@ -36,6 +38,19 @@ async def test_query_finds_the_title(sync_records, search_ids, title, query):
 async def test_unmatched_query_finds_nothing(sync_records, search_ids, query):
     await sync_records(build_record(1))
     assert await search_ids(query) == []
+
+
+async def test_spelling_in_a_description_does_not_hide_the_author(sync_records, search_ids):
+    await sync_records(
+        build_record(1, "Hunger", description="Often compared with Dostoevsky."),
+        build_record(2, "The Idiot", "Fyodor Dostoyevsky"),
+    )
+    assert await search_ids("dostoevsky") == ["1", "2"]
+
+
+async def test_typo_that_is_another_known_word_is_corrected(sync_records, search_ids):
+    await sync_records(build_record(1, "The Oregon Trail"), build_record(2, "The Trial"))
+    assert await search_ids("oregon trial") == ["1"]
 
 
 async def test_title_ranks_over_author_over_description(sync_records, search_ids, archive):

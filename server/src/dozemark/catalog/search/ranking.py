@@ -5,7 +5,7 @@ Each step runs only while the earlier ones have not filled the requested count:
 1. Title and author: the exact title, then the title, then the title and author together; whole
    words before a partial last word.
 2. The description.
-3. Title and author with corrected spelling, when the query has almost no matches.
+3. Title and author with corrected spelling, when step 1 found nothing.
 
 Ties go to the most downloaded book.
 """
@@ -22,7 +22,6 @@ from dozemark.catalog.schemas import SearchParameters
 from dozemark.catalog.search.spelling import find_corrections
 from dozemark.catalog.search.words import STOP_WORDS, build_word_set_key, split_words
 
-MIN_MATCH_COUNT_WITHOUT_CORRECTION = 3
 TIE_BREAKERS = (SearchEntry.download_count.desc(), func.length(SearchEntry.title_words))
 
 
@@ -58,10 +57,14 @@ class _MatchCollector:
         self._limit = limit
         self.book_ids: list[int] = []
 
+    @property
+    def is_full(self) -> bool:
+        return len(self.book_ids) == self._limit
+
     async def collect(
         self, conditions: Sequence[ColumnElement[bool]], order: Sequence[ColumnElement[Any]]
     ) -> None:
-        if len(self.book_ids) == self._limit:
+        if self.is_full:
             return
         found_ids = await self._session.scalars(
             select(SearchEntry.book_id)
@@ -76,14 +79,16 @@ async def _collect_keyword_matches(
     session: AsyncSession, matches: _MatchCollector, words: list[str]
 ) -> None:
     await _collect_heading_matches(matches, words, corrections={})
-    await matches.collect(
-        [_match_words(SearchEntry.all_words, _build_broad_query(words, corrections={}))],
-        TIE_BREAKERS,
+    has_heading_match = bool(matches.book_ids)
+    query = _build_broad_query(words, corrections={})
+    await matches.collect([_match_words(SearchEntry.all_words, query)], TIE_BREAKERS)
+    if has_heading_match or matches.is_full:
+        return
+    corrections = await find_corrections(
+        session, words, may_correct_known_words=not matches.book_ids
     )
-    if len(matches.book_ids) < MIN_MATCH_COUNT_WITHOUT_CORRECTION:
-        corrections = await find_corrections(session, words)
-        if corrections:
-            await _collect_heading_matches(matches, words, corrections)
+    if corrections:
+        await _collect_heading_matches(matches, words, corrections)
 
 
 async def _collect_heading_matches(

@@ -13,6 +13,7 @@ MAX_WORD_LENGTH = 64
 STOP_WORDS = frozenset({"a", "an", "and", "by", "of", "the"})
 
 WORD = re.compile(r"[a-z0-9]+(?:'[a-z0-9]+)*")
+INITIALS = re.compile(r"\b(?:[A-Z]\. ?){2,4}")
 IDEOGRAPH = re.compile(r"[\u3400-\u9fff]")
 PARENTHESIZED_TEXT = re.compile(r"\([^()]*\)")
 
@@ -23,10 +24,10 @@ def split_words(text: str) -> list[str]:
 
 
 def build_word_vector(text: str) -> str:
-    """Return a `tsvector` literal. `l'ane` is indexed as `lane`, `l` and `ane`."""
-    words = {
-        form for word in _find_words(text) for form in (word.replace("'", ""), *word.split("'"))
-    }
+    """Return a `tsvector` literal. `l'ane` gives `lane`, `l` and `ane`; `H. G.` also gives `hg`."""
+    words = {re.sub(r"\W", "", initials).lower() for initials in INITIALS.findall(text)}
+    for word in _find_words(text):
+        words.update([word.replace("'", ""), *word.split("'")])
     return " ".join(sorted(words))
 
 
