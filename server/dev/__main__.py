@@ -19,6 +19,7 @@ from dev.providers import answer_provider_request
 from dev.settings import DevSettings, build_local_settings
 from dev.smtp_sink import run_smtp_sink
 from dozemark.catalog.providers.http import ProviderError
+from dozemark.database import format_database_error
 from dozemark.services import open_services
 from dozemark.settings import DEFAULT_SYNC_REQUEST_INTERVAL_SEC, Settings, format_settings_error
 
@@ -67,10 +68,7 @@ def main() -> None:
     except ValidationError as error:
         raise SystemExit(format_settings_error(error)) from None
     except psycopg.Error as error:
-        reason = str(error).splitlines()[0]
-        raise SystemExit(
-            f"Cannot use PostgreSQL; start it or set DATABASE_URL ({reason})."
-        ) from None
+        raise SystemExit(format_database_error(error)) from None
 
 
 if __name__ == "__main__":

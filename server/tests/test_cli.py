@@ -49,3 +49,10 @@ async def test_failed_sync_is_an_error(run_command, librivox):
     result = await run_command("sync-catalog")
     assert result.exit_code != 0
     assert "HTTP 500" in result.output
+
+
+@pytest.mark.parametrize("arguments", [["sync-catalog"], ["revoke-premium", EMAIL]])
+async def test_database_outage_prints_one_line(run_command, monkeypatch, closed_port, arguments):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{closed_port}/dozemark")
+    (line,) = (await run_command(*arguments)).output.splitlines()
+    assert line.startswith("Cannot use PostgreSQL")

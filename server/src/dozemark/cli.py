@@ -10,13 +10,16 @@ import uvicorn
 
 from dozemark.auth.schemas import normalize_email
 from dozemark.catalog.providers.http import ProviderError
+from dozemark.database import DATABASE_UNAVAILABLE_ERRORS, format_database_error
 from dozemark.entitlement.schemas import PlanId
-from dozemark.jobs import run_job
+from dozemark.jobs import Job, run_job
 from dozemark.request_limits import MAX_BODY_BYTES
 from dozemark.services import Services
 from dozemark.settings import load_settings
 
 MAX_GRANT_DAYS = 36_500
+# With uvicorn's default of 5 s, a busy host restarts workers that are still importing.
+WORKER_HEALTHCHECK_TIMEOUT_SEC = 60
 
 EmailArgument = Annotated[str, typer.Argument(parser=normalize_email, metavar="EMAIL")]
 
@@ -39,6 +42,7 @@ def serve_api(
         port=port,
         workers=workers,
         ws_max_size=MAX_BODY_BYTES,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SEC,
     )
 
 
@@ -58,7 +62,7 @@ def grant_premium(
         entitlement = await services.entitlements.get_entitlement(user_id)
         typer.echo(f"{email} has Premium until {entitlement.expires_at:%Y-%m-%d}.")
 
-    run_job(grant)
+    _run_command(grant)
 
 
 @app.command()
@@ -69,7 +73,7 @@ def revoke_premium(email: EmailArgument) -> None:
         await services.entitlements.revoke_premium(await _get_user_id(services, email))
         typer.echo(f"{email} no longer has Premium.")
 
-    run_job(revoke)
+    _run_command(revoke)
 
 
 @app.command()
@@ -82,10 +86,17 @@ def sync_catalog(
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dozemark").setLevel(logging.INFO)
     try:
-        run_job(lambda services: services.catalog_sync.sync_now(force_full=full))
+        _run_command(lambda services: services.catalog_sync.sync_now(force_full=full))
     except ProviderError as error:
         raise SystemExit(f"The sync stopped and will resume on the next run: {error}") from None
     typer.echo("The catalog is up to date.")
+
+
+def _run_command(job: Job) -> None:
+    try:
+        run_job(job)
+    except DATABASE_UNAVAILABLE_ERRORS as error:
+        raise SystemExit(format_database_error(error)) from None
 
 
 async def _get_user_id(services: Services, email: str) -> UUID:

@@ -12,7 +12,12 @@ from dozemark.settings import Settings
 CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
 
-DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+DATABASE_UNAVAILABLE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.TimeoutError,
+    psycopg.OperationalError,
+)
 
 
 class Base(DeclarativeBase):
@@ -29,6 +34,11 @@ class Base(DeclarativeBase):
 
 def build_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def format_database_error(error: Exception) -> str:
+    reason, _, _ = str(error).partition("\n")
+    return f"Cannot use PostgreSQL; start it or set DATABASE_URL ({reason})."
 
 
 async def upsert_rows(session: AsyncSession, model: type[Base], rows: list[dict[str, Any]]) -> None:

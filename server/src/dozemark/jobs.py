@@ -4,8 +4,10 @@ from collections.abc import Awaitable, Callable
 from dozemark.services import Services, open_services
 from dozemark.settings import load_settings
 
+Job = Callable[[Services], Awaitable[None]]
 
-def run_job(job: Callable[[Services], Awaitable[None]]) -> None:
+
+def run_job(job: Job) -> None:
     """Run `job` from synchronous code, with services configured by the environment."""
     settings = load_settings()
 
