@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 
 import type { WatchStatus } from "../../src/core/platform/WatchConnection";
+import { openPlayingPlayer } from "../e2e/support/playerSteps";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { test } from "./support/fixtures";
-import { openPlayingPlayer } from "./support/playerSteps";
 
 const WATCH_STATES: [WatchStatus, string][] = [
   ["notPaired", "no-watch"],

@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { openPlayingPlayer } from "../e2e/support/playerSteps";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { test } from "./support/fixtures";
-import { openPlayingPlayer } from "./support/playerSteps";
 
 const LONG_TITLE = "The Life and Strange Surprising Adventures of a Mariner "
   .repeat(4)

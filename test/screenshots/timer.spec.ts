@@ -1,5 +1,5 @@
+import { openPlayingPlayer } from "../e2e/support/playerSteps";
 import { test } from "./support/fixtures";
-import { openPlayingPlayer } from "./support/playerSteps";
 
 test("timer sheet", async ({ app, captureScreen }) => {
   await openPlayingPlayer(app);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
+import * as touchableModule from "../../../../src/components/Touchable";
 import { launchPlayerScreen } from "../../../support/playerScenarios";
 import { pressControl } from "../../../support/renderApp";
 import { advanceSeconds, performAction } from "../../../support/testApp";
@@ -87,4 +88,14 @@ test("without a book it leads to the Library", async () => {
   await performAction(() => player.unloadBook(book.id));
   await pressControl("Open Library");
   expect(screen.getByRole("heading", { name: "Library" })).toBeOnTheScreen();
+});
+
+test("a position update renders no button", async () => {
+  const renderButton = jest.spyOn(touchableModule, "Touchable");
+  const app = await launchPlayerScreen();
+  expect(renderButton).toHaveBeenCalled();
+
+  renderButton.mockClear();
+  await advanceSeconds(app, 10);
+  expect(renderButton).toHaveBeenCalledTimes(0);
 });

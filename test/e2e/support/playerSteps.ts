@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import type { PreviewPage } from "../../e2e/support/PreviewPage";
+import type { PreviewPage } from "./PreviewPage";
 
 /** Opens the Player with a sample book playing on a Bluetooth speaker. */
 export async function openPlayingPlayer(app: PreviewPage) {
