@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   "file-type",
   "media-typer",
   "music-metadata",
+  "plist",
   "standard-navigation",
   "strtok3",
   "token-types",
