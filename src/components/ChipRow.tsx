@@ -4,7 +4,6 @@ import { Chip, useTheme } from "react-native-paper";
 
 import { cornerRadius, spacing } from "../theme/spacing";
 import type { Option } from "./OptionSheet";
-import { Touchable } from "./Touchable";
 
 interface ChipRowProps<Value> {
   options: Option<Value>[];
@@ -29,7 +28,6 @@ export function ChipRow<Value>({
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
@@ -38,38 +36,35 @@ export function ChipRow<Value>({
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          // The wrapper takes the press, because a chip is lower than the minimum touch target.
-          <Touchable
-            key={label}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onSelect(value)}
-            style={styles.target}
-          >
-            <View aria-hidden style={styles.chipContainer}>
-              <Chip
-                mode="outlined"
-                style={[
-                  styles.chip,
-                  isSelected
-                    ? selectedColors
-                    : { borderColor: colors.outlineVariant },
-                ]}
-                textStyle={[
-                  styles.label,
-                  {
-                    color: isSelected
-                      ? colors.onPrimaryContainer
-                      : colors.onSurface,
-                  },
-                ]}
-              >
-                {label}
-              </Chip>
-            </View>
-          </Touchable>
+          <View key={label} style={disabled && styles.disabled}>
+            {/* The visible pill is lower than the chip, which is the touch target. */}
+            <View
+              style={[
+                styles.pill,
+                isSelected
+                  ? selectedColors
+                  : { borderColor: colors.outlineVariant },
+              ]}
+            />
+            <Chip
+              accessibilityLabel={label}
+              selected={isSelected}
+              showSelectedCheck={false}
+              disabled={disabled}
+              onPress={() => onSelect(value)}
+              style={styles.chip}
+              textStyle={[
+                styles.label,
+                {
+                  color: isSelected
+                    ? colors.onPrimaryContainer
+                    : colors.onSurface,
+                },
+              ]}
+            >
+              {label}
+            </Chip>
+          </View>
         );
       })}
     </ScrollView>
@@ -79,8 +74,16 @@ export function ChipRow<Value>({
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { justifyContent: "center" },
-  chipContainer: { pointerEvents: "none" },
-  chip: { borderRadius: cornerRadius.pill },
-  label: { marginVertical: 7 },
+  disabled: { opacity: 0.4 },
+  pill: {
+    position: "absolute",
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderRadius: cornerRadius.pill,
+  },
+  chip: { borderRadius: cornerRadius.pill, backgroundColor: "transparent" },
+  label: { marginVertical: 14 },
 });
