@@ -44,6 +44,12 @@ export async function startServices(
   startWatchService(context, { player, timer, night });
 
   downloads.addListener("timelineChanged", night.remapPositions);
+  library.addListener("bookChanged", () =>
+    context.logger.logRejection(
+      "night.reloadFailed",
+      night.reloadLatestNight(),
+    ),
+  );
 
   return {
     player,

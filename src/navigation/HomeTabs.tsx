@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { DiscoverScreen } from "../features/discover/screens/DiscoverScreen";
 import { LibraryScreen } from "../features/library/screens/LibraryScreen";
 import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
+import { useSleepNavigation } from "../features/sleep/hooks/useSleepNavigation";
 import { SleepScreen } from "../features/sleep/screens/SleepScreen";
 import { HomeTabBar } from "./HomeTabBar";
 import type { TabRoutes } from "./types";
@@ -18,6 +19,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function HomeTabs(): ReactElement {
+  useSleepNavigation();
+
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+
+import { Icon } from "../../../components/Icon";
+import { clampNumber } from "../../../core/math";
+import type { Chapter } from "../../../models/Chapter";
+import { cornerRadius, spacing } from "../../../theme/spacing";
+
+const MARKER_SIZE = 16;
+
+interface ChapterTimelineProps {
+  chapter: Chapter;
+  positionSec: number;
+  /** How much of the book played after `positionSec` while the listener slept. */
+  sleptThroughSec: number;
+}
+
+/** A chapter as a bar: heard, slept through and still ahead. */
+export function ChapterTimeline({
+  chapter,
+  positionSec,
+  sleptThroughSec,
+}: ChapterTimelineProps): ReactElement {
+  const { colors } = useTheme();
+  const getWidth = (durationSec: number): DimensionValue =>
+    `${clampNumber(durationSec / chapter.durationSec, 0, 1) * 100}%`;
+  const heardWidth = getWidth(positionSec - chapter.startSec);
+
+  return (
+    <View aria-hidden style={styles.timeline}>
+      <View style={[styles.marker, { left: heardWidth }]}>
+        {sleptThroughSec > 0 ? (
+          <Icon
+            name="moon-waning-crescent"
+            size={MARKER_SIZE}
+            color="tertiary"
+          />
+        ) : (
+          <Icon name="map-marker" size={MARKER_SIZE} color="primary" />
+        )}
+      </View>
+      <View
+        style={[styles.track, { backgroundColor: colors.elevation.level3 }]}
+      >
+        <View style={{ width: heardWidth, backgroundColor: colors.primary }} />
+        <View
+          style={{
+            width: getWidth(sleptThroughSec),
+            backgroundColor: colors.tertiary,
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { gap: spacing.xs },
+  marker: { width: MARKER_SIZE, marginLeft: -MARKER_SIZE / 2 },
+  track: {
+    flexDirection: "row",
+    gap: 2,
+    height: 8,
+    borderRadius: cornerRadius.pill,
+    overflow: "hidden",
+  },
+});

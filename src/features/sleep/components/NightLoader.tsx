@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../../../components/EmptyState";
+import { LoadErrorState } from "../../../components/LoadErrorState";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { StackScreen } from "../../../components/StackScreen";
+import { useNightDetail } from "../hooks/nightQueries";
+import type { NightDetail } from "../services/nightDetail";
+
+interface NightLoaderProps {
+  nightId: string;
+  children(detail: NightDetail): ReactElement;
+}
+
+/** Renders a screen about one night once it has loaded, and the other states in its stead. */
+export function NightLoader({
+  nightId,
+  children,
+}: NightLoaderProps): ReactElement {
+  const { t } = useTranslation("sleep");
+  const { data: detail, isError, refetch } = useNightDetail(nightId);
+  if (detail) {
+    return children(detail);
+  }
+
+  return (
+    <StackScreen>
+      <ScrollContent>
+        {isError && (
+          <LoadErrorState title={t("loadFailed")} onRetry={refetch} />
+        )}
+        {detail === null && (
+          <EmptyState image="weather-night" title={t("detail.missing")} />
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

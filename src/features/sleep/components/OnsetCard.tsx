@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowContent } from "../../../components/RowContent";
+import { RowGroup } from "../../../components/RowGroup";
+import { formatDuration } from "../../../core/time/formatting";
+import type { NightDetail } from "../services/nightDetail";
+import { BookPositionCard } from "./BookPositionCard";
+
+/** Where the book was when the listener fell asleep. */
+export function OnsetCard({
+  detail: { night, book },
+}: {
+  detail: NightDetail;
+}): ReactElement {
+  const { t } = useTranslation("sleep", { keyPrefix: "detail" });
+  const onsetPositionSec = night.sleepOnsetPositionSec;
+  if (onsetPositionSec === null) {
+    return (
+      <RowGroup>
+        <RowContent
+          icon="sleep-off"
+          title={t("noOnsetTitle")}
+          description={t("noOnset")}
+        />
+      </RowGroup>
+    );
+  }
+  const playedAfterOnsetSec =
+    night.listenedSec - (night.listenedBeforeOnsetSec ?? 0);
+
+  return (
+    <BookPositionCard
+      book={book}
+      positionSec={onsetPositionSec}
+      sleptThroughSec={
+        (night.pausedPositionSec ?? onsetPositionSec) - onsetPositionSec
+      }
+      caption={
+        night.rewindOfferState === "applied"
+          ? t("rewoundCaption")
+          : t("onsetCaption", { duration: formatDuration(playedAfterOnsetSec) })
+      }
+    />
+  );
+}
