@@ -2,11 +2,13 @@ import type { ReactElement } from "react";
 
 import { reinstallApp } from "../preview/persistentStore";
 import { loadSampleBooks } from "../samples/sampleBooks";
+import { loadSampleNights } from "../samples/sampleNights";
 import { PanelButton, PanelSection, type SectionProps } from "./controls";
 
 export function DataSection({ preview }: SectionProps): ReactElement {
   async function loadSamples(): Promise<void> {
     await loadSampleBooks(preview);
+    await loadSampleNights(preview);
   }
 
   return (
