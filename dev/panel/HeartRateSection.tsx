@@ -7,7 +7,9 @@ import {
   useSyncExternalStore,
 } from "react";
 
+import { activeNightAtom } from "../../src/features/sleep/atoms/nightAtoms";
 import type { FeedSample } from "../fakes/fakeHeartRateSource";
+import type { Preview } from "../preview/Preview";
 import {
   buildAwakeFeed,
   buildFallingAsleepFeed,
@@ -25,6 +27,15 @@ const SCRIPTED_FEEDS: Record<string, () => FeedSample[]> = {
   "Stays awake": buildAwakeFeed,
   "Weak signal": buildWeakSignalFeed,
 };
+
+/** A recording counts from the start of its night, and earlier samples would change its baseline. */
+async function restartFirstSession({ context, night }: Preview): Promise<void> {
+  const activeNight = context.store.get(activeNightAtom);
+  if (activeNight?.pausedAt === null) {
+    await night.deleteNight(activeNight.id);
+    await night.startNight();
+  }
+}
 
 function ScheduledReminder({ preview }: SectionProps): ReactElement {
   const scheduler = preview.platform.notificationScheduler;
@@ -75,6 +86,7 @@ export function HeartRateSection({ preview }: SectionProps): ReactElement {
     }
     try {
       selectFeed(file.name, parseHeartRateCsv(await file.text()));
+      await restartFirstSession(preview);
     } catch (error) {
       setErrorMessage(`${file.name}: ${(error as Error).message}`);
     }
@@ -93,8 +105,8 @@ export function HeartRateSection({ preview }: SectionProps): ReactElement {
         />
       ))}
       <p>
-        Or a CSV file of elapsed_sec and bpm. Choose it before Start night to
-        align it with the night’s minutes.
+        Or a CSV file of elapsed_sec and bpm. It restarts a night that has not
+        paused yet.
       </p>
       <input
         type="file"
