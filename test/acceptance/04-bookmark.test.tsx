@@ -14,7 +14,7 @@ test("tapping a bookmark returns to its position", async () => {
 
   await pressControl("More options");
   await pressControl("Bookmarks and history");
-  await pressControl(/^Bookmarks/, "radio");
+  await pressControl("Bookmarks");
   await pressControl(/quote/);
 
   expect(player.getPositionSec()).toBe(600);

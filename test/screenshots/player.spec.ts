@@ -37,6 +37,14 @@ test("playback", async ({ app, captureScreen }) => {
   await captureScreen("mini-player-paused");
 });
 
+test("evening reminder", async ({ app, captureScreen }) => {
+  await app.loadSamples();
+  await app.pressPanelButton("Connect speaker");
+  await app.pressControl(/^Open player/);
+  await expect(app.getControl("Rewind")).toBeVisible();
+  await captureScreen("player-evening-reminder");
+});
+
 test("long titles", async ({ app, captureScreen }) => {
   await openPlayingPlayer(app);
   await changeStoredBooks(app, "UPDATE books SET title = ?", [LONG_TITLE]);

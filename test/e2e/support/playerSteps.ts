@@ -2,9 +2,10 @@ import { expect } from "@playwright/test";
 
 import type { PreviewPage } from "./PreviewPage";
 
-/** Opens the Player with a sample book playing on a Bluetooth speaker. */
+/** Opens the Player with a sample book playing on a Bluetooth speaker, and no rewind offer. */
 export async function openPlayingPlayer(app: PreviewPage) {
   await app.loadSamples();
+  await app.page.evaluate(() => window.preview.night.deleteAllNights());
   await app.pressPanelButton("Connect speaker");
   await app.pressControl(/^Open player/);
   await app.pressControl("Play");
