@@ -10,7 +10,7 @@ const SURGE_BPM = 11;
 const AWAKE_BPM = 70;
 const ASLEEP_BPM = 58;
 
-export interface FeedPhase {
+interface FeedPhase {
   durationMin: number;
   bpm: number;
 }

@@ -15,7 +15,7 @@ const AUTO_PAUSE_FADE_SEC = 20;
 const ONSET_PRESERVING_STATES: RewindOfferState[] = ["offered", "dismissed"];
 
 /** Records the onset and fades the book out when the detector fires. */
-export interface AutoPause {
+interface AutoPause {
   /** Reverts the detection of a running fade, and restores the volume. */
   cancelDetection(): void;
   /** Makes the detection of a running fade final and returns its onset, or null if there is none. */

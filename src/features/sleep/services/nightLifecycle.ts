@@ -36,7 +36,7 @@ const PAUSE_REASONS: Record<
 };
 
 /** Moves the active night between its states as playback starts and stops. Each transition is synchronous. */
-export interface NightLifecycle {
+interface NightLifecycle {
   /** Makes a night that was just opened the active one, and plays. */
   beginNight(recording: NightRecording, origin: CommandOrigin): Promise<void>;
   /** Continues the night of an earlier process, paused where `lastProgress` was saved. */
