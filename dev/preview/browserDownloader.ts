@@ -2,7 +2,7 @@ import type { FileDownloader } from "../../src/core/platform/FileDownloader";
 import { MS_PER_SECOND } from "../../src/core/time/constants";
 import type { SharedFakes } from "../fakes/sharedFakes";
 
-const SLOW_BYTES_PER_SECOND = 100_000;
+const SLOW_BYTES_PER_SECOND = 40_000;
 const SLOW_STEP_BYTES = 10_000;
 
 export function createBrowserDownloader({

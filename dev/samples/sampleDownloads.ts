@@ -39,7 +39,7 @@ async function startSampleDownload(
   return () => store.get(bookDownloadsAtom).get(bookId ?? "");
 }
 
-/** Starts a download that takes minutes on the slow network. */
+/** Starts a download with enough sections to watch on the slow network. */
 export async function addLongDownload(preview: Preview): Promise<void> {
   await startSampleDownload(
     preview,

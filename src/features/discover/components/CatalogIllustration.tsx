@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { BookCover } from "../../../components/cover/BookCover";
 import { spacing } from "../../../theme/spacing";
 
-const CENTER_COVER_SIZE = 136;
-const SIDE_COVER_SIZE = 104;
+const CENTER_COVER_SIZE = 128;
+const SIDE_COVER_SIZE = 84;
 
 /** Three overlapping covers. */
 export function CatalogIllustration(): ReactElement {
@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   left: { transform: [{ rotate: "-9deg" }] },
-  center: { zIndex: 1, marginHorizontal: -spacing.xxl },
+  center: { zIndex: 1, marginHorizontal: -spacing.sm },
   right: { transform: [{ rotate: "9deg" }] },
 });

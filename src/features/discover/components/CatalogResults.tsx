@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -26,6 +27,8 @@ export function CatalogResults({
   const search = useCatalogSearch(filter);
   const { data, error, hasNextPage, isFetching, isFetchNextPageError } = search;
   const isBrowsing = filter.q === null;
+  const listRef = useRef<FlatList<CatalogBookSummary>>(null);
+  useScrollToTop(listRef);
 
   if (!data) {
     return error ? (
@@ -52,6 +55,7 @@ export function CatalogResults({
 
   return (
     <FlatList
+      ref={listRef}
       aria-label={t("results")}
       data={listedBooks}
       keyExtractor={getCatalogBookKey}

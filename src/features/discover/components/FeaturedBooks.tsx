@@ -19,7 +19,7 @@ import { CatalogBookLink } from "./CatalogBookLink";
 export const FEATURED_COVER_SIZE = 140;
 
 function FeaturedBook({ book }: { book: CatalogBookSummary }): ReactElement {
-  const { t } = useTranslation("discover");
+  const { t } = useTranslation(["discover", "common"]);
   const { bookId, download } = useLibraryCopy(book);
   const detail = book.durationSec
     ? formatDuration(book.durationSec)
@@ -30,6 +30,9 @@ function FeaturedBook({ book }: { book: CatalogBookSummary }): ReactElement {
       <BookCover book={book} size={FEATURED_COVER_SIZE} />
       <Text variant="titleSmall" numberOfLines={2} style={styles.title}>
         {book.title}
+      </Text>
+      <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+        {book.author || t("common:unknownAuthor")}
       </Text>
       {download ? (
         <DownloadStatusText download={download} />

@@ -23,16 +23,14 @@ export const SectionRow = memo(
       <Text tabular color="onSurfaceVariant" style={styles.number}>
         {index + 1}
       </Text>
-      <View style={styles.labels}>
-        <Text numberOfLines={3} style={styles.title}>
-          {section.title}
+      <Text numberOfLines={3} style={styles.title}>
+        {section.title}
+      </Text>
+      {section.durationSec !== null && (
+        <Text tabular variant="bodySmall" color="onSurfaceVariant">
+          {formatTimecode(section.durationSec)}
         </Text>
-        {section.durationSec !== null && (
-          <Text tabular variant="bodySmall" color="onSurfaceVariant">
-            {formatTimecode(section.durationSec)}
-          </Text>
-        )}
-      </View>
+      )}
       {state && <DownloadStateIcon state={state} />}
     </View>
   ),
@@ -47,11 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   number: { minWidth: 18 },
-  labels: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-  },
   title: { flex: 1 },
 });

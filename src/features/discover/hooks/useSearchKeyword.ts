@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 export const MIN_KEYWORD_LENGTH = 2;
-export const SEARCH_DEBOUNCE_MS = 300;
+const SEARCH_DEBOUNCE_MS = 300;
 
 interface SearchKeyword {
   /** Null while the listener browses. */
