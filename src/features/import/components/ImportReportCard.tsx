@@ -68,12 +68,12 @@ export function ImportReportCard({
       closeLabel={t("dismiss")}
       onClose={dismissReport}
     >
-      <Text variant="bodySmall" color="onSurfaceVariant">
-        {t(`${report.status}.message`, values)}
-      </Text>
       {report.status === "filesRejected" && (
         <FileNameList fileNames={report.fileNames} />
       )}
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {t(`${report.status}.message`, values)}
+      </Text>
     </ImportCardLayout>
   );
 }

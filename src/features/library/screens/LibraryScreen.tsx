@@ -6,7 +6,6 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { BookListSkeleton } from "../../../components/BookListSkeleton";
 import { ChipRow } from "../../../components/ChipRow";
-import { IconButton } from "../../../components/IconButton";
 import { LoadErrorState } from "../../../components/LoadErrorState";
 import { SearchField } from "../../../components/SearchField";
 import { TabScreen } from "../../../components/TabScreen";
@@ -25,6 +24,7 @@ import {
 } from "../components/BookActionSheets";
 import { BookRow } from "../components/BookRow";
 import { ContinueCard } from "../components/ContinueCard";
+import { LibraryActions } from "../components/LibraryActions";
 import { LibraryEmptyState } from "../components/LibraryEmptyState";
 import { useHasBooks } from "../hooks/useHasBooks";
 import { useLibraryBooks } from "../hooks/useLibraryBooks";
@@ -86,23 +86,11 @@ export function LibraryScreen(): ReactElement {
     <TabScreen
       title={t("common:tabs.library")}
       actions={
-        (hasBooks || isSearching) && (
-          <>
-            <IconButton
-              icon={isSearching ? "close" : "magnify"}
-              color="onSurfaceVariant"
-              label={t(isSearching ? "search.close" : "search.open")}
-              onPress={() => setSearchText(isSearching ? null : "")}
-            />
-            <IconButton
-              icon="plus"
-              color="onSurfaceVariant"
-              label={t("importBooks")}
-              disabled={isImporting}
-              onPress={startImport}
-            />
-          </>
-        )
+        <LibraryActions
+          isSearching={isSearching}
+          onToggleSearch={() => setSearchText(isSearching ? null : "")}
+          onImport={startImport}
+        />
       }
     >
       {isSearching && (

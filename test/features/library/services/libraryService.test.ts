@@ -1,8 +1,5 @@
-import {
-  buildCatalogBook,
-  buildSilentMp3,
-} from "../../../../dev/samples/catalogBookBuilder";
 import { insertBookmark } from "../../../../src/core/database/repositories/bookmarkRepository";
+import { launchDownloadingApp } from "../../../support/downloads";
 import {
   expectConsistentStorage,
   FAULT_MODES,
@@ -12,7 +9,6 @@ import { listStoredBooks } from "../../../support/importFiles";
 import {
   addBook,
   advanceSeconds,
-  launchApp,
   launchPlayingApp,
 } from "../../../support/testApp";
 import { buildBookmark } from "../buildBookmark";
@@ -49,18 +45,11 @@ describe("deleteBook", () => {
   });
 
   it("stops the book's downloads", async () => {
-    const app = await launchApp();
+    const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
     const { fileDownloader, fileSystem } = app.platform;
-    const catalogBook = buildCatalogBook();
-    for (const { url } of catalogBook.sections) {
-      fileDownloader.remoteFiles.set(url, buildSilentMp3(60));
-      fileDownloader.stallingUrls.add(url);
-    }
-    await app.downloads.downloadBook(catalogBook);
-    await advanceSeconds(app, 1);
     expect(fileDownloader.stalledTransfers.size).toBe(2);
 
-    await app.library.deleteBook((await listStoredBooks(app))[0].id);
+    await app.library.deleteBook(app.bookId);
     await advanceSeconds(app, 60);
 
     expect(fileDownloader.stalledTransfers.size).toBe(0);
