@@ -1,19 +1,18 @@
-import { createFakeAppLifecycle } from "../../../../dev/fakes/fakeAppLifecycle";
-import { createFakeClock } from "../../../../dev/fakes/fakeClock";
-import { createNativeWatchAdapters } from "../../../../src/core/platform/native/nativeWatchAdapters";
-import type { WatchDisplay } from "../../../../src/core/watch/messages";
-import { LINK_STATUSES } from "../../../../src/core/watch/WatchTransport";
-import examples from "../../../fixtures/watch/messages.json";
+import { createFakeAppLifecycle } from "../../dev/fakes/fakeAppLifecycle";
+import { createFakeClock } from "../../dev/fakes/fakeClock";
+import { createNativeWatchAdapters } from "../../src/core/platform/native/nativeWatchAdapters";
+import type { WatchDisplay } from "../../src/core/watch/messages";
+import { LINK_STATUSES } from "../../src/core/watch/WatchTransport";
+import examples from "../fixtures/watch/messages.json";
 import {
   emitLinkStatus,
   emitWatchMessage,
   emitWatchText,
   mockWatchModule,
-} from "../../../support/watch/mockWatchModule";
+} from "../support/watch/mockWatchModule";
 
-jest.mock(
-  "../../../../src/core/platform/native/specs/NativeWatchConnection",
-  () => jest.requireActual("../../../support/watch/mockWatchModule"),
+jest.mock("../../src/core/platform/native/specs/NativeWatchConnection", () =>
+  jest.requireActual("../support/watch/mockWatchModule"),
 );
 
 const { sentAtMs: TIME_MS, playback } = examples.statePlaying.body;
