@@ -47,7 +47,7 @@ test("Discover on a bad connection", async ({ app, captureScreen }) => {
   const releaseSecondPage = await holdRequests(app, /search.*page=2/);
   await openDiscover(app);
   // A click that has to scroll first is taken for a scroll gesture.
-  await app.getControl("All", "radio").dispatchEvent("click");
+  await app.getControl("All").dispatchEvent("click");
   const list = app.phone.getByLabel("Books", { exact: true });
   await expect(async () => {
     await list.evaluate((element) => {
@@ -69,7 +69,7 @@ test("Discover on a bad connection", async ({ app, captureScreen }) => {
 
   await app.pressControl("Clear search");
   await app.getText("Most popular").waitFor();
-  await app.pressControl("Bedtime", "radio");
+  await app.getControl("Bedtime").dispatchEvent("click");
   await setNetworkSwitch(app, "Offline", true);
   await captureScreen("discover-offline");
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -12,22 +12,22 @@ import { hasErrorCode, isConnectionError } from "../../../core/api/ApiError";
 import { spacing } from "../../../theme/spacing";
 import { CatalogIllustration } from "./CatalogIllustration";
 
-export function OfflineBanner(): ReactElement {
-  const { t } = useTranslation("discover");
-  return (
-    <Banner
-      icon="wifi-off"
-      message={t("offline.banner")}
-      style={styles.banner}
-    />
-  );
-}
-
-export function OfflineState(): ReactElement {
+/** `children` appear under the banner. */
+export function OfflineState({
+  children,
+}: {
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation("discover");
   const navigation = useNavigation();
   return (
-    <ScrollContent>
+    <ScrollContent contentContainerStyle={styles.edgeToEdge}>
+      <Banner
+        icon="wifi-off"
+        message={t("offline.banner")}
+        style={styles.banner}
+      />
+      {children}
       <EmptyState
         image="cloud-off-outline"
         title={t("offline.title")}
@@ -96,6 +96,7 @@ export function CatalogErrorState({
 }
 
 const styles = StyleSheet.create({
+  edgeToEdge: { paddingHorizontal: 0 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   centeredButton: { alignSelf: "center" },
 });

@@ -10,6 +10,9 @@ import { useSettings } from "../../../hooks/useSettings";
 import { spacing } from "../../../theme/spacing";
 import { useCatalogLanguages } from "../hooks/catalogQueries";
 
+/** Leaves room for the screen's title on a narrow phone. */
+const MAX_FONT_SCALE = 1.5;
+
 export function LanguageFilter(): ReactElement {
   const { t } = useTranslation("discover");
   const [{ catalogLanguage }, updateSettings] = useSettings();
@@ -45,6 +48,7 @@ export function LanguageFilter(): ReactElement {
           variant="labelLarge"
           color="onSurfaceVariant"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.label}
         >
           {getLabel(catalogLanguage)}
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     maxWidth: "42%",
+    paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },
   label: { flexShrink: 1 },

@@ -11,7 +11,6 @@ import { CatalogBookContent } from "../components/CatalogBookContent";
 import { CatalogBookSkeleton } from "../components/CatalogSkeletons";
 import {
   CatalogErrorState,
-  OfflineBanner,
   OfflineState,
   SignedOutState,
 } from "../components/CatalogStates";
@@ -36,12 +35,7 @@ export function CatalogBookScreen({
       return <CatalogBookContent book={data} />;
     }
     if (!isOnline) {
-      return (
-        <>
-          <OfflineBanner />
-          <OfflineState />
-        </>
-      );
+      return <OfflineState />;
     }
     if (!isSignedIn) {
       return <SignedOutState />;

@@ -13,11 +13,7 @@ import { spacing } from "../../../theme/spacing";
 import { isSignedInAtom } from "../../auth/atoms/authAtoms";
 import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
 import { CatalogResults } from "../components/CatalogResults";
-import {
-  OfflineBanner,
-  OfflineState,
-  SignedOutState,
-} from "../components/CatalogStates";
+import { OfflineState, SignedOutState } from "../components/CatalogStates";
 import { CategoryChips } from "../components/CategoryChips";
 import { LanguageFilter } from "../components/LanguageFilter";
 import {
@@ -58,54 +54,54 @@ export function DiscoverScreen(): ReactElement {
     }
   }
 
-  if (isOnline && !isSignedIn) {
+  const title = t("common:tabs.discover");
+  const controls = (
+    <View style={styles.controls}>
+      <SearchField
+        placeholder={t("searchPlaceholder")}
+        value={searchText}
+        disabled={!isOnline}
+        onChangeText={changeSearchText}
+      />
+      {isTooShort && (
+        <Text
+          aria-live="polite"
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          style={styles.hint}
+        >
+          {t("keywordTooShort", { length: MIN_KEYWORD_LENGTH })}
+        </Text>
+      )}
+      <CategoryChips
+        category={filter.category}
+        isSearching={mode === "search"}
+        disabled={!isOnline}
+        onSelect={selectCategory}
+      />
+    </View>
+  );
+
+  if (!isOnline || !isSignedIn) {
     return (
-      <TabScreen title={t("common:tabs.discover")}>
-        <SignedOutState />
+      <TabScreen title={title}>
+        {isOnline ? (
+          <SignedOutState />
+        ) : (
+          <OfflineState>{controls}</OfflineState>
+        )}
       </TabScreen>
     );
   }
-
   return (
-    <TabScreen
-      title={t("common:tabs.discover")}
-      actions={isOnline && <LanguageFilter />}
-    >
-      {!isOnline && <OfflineBanner />}
-      <View style={styles.controls}>
-        <SearchField
-          placeholder={t("searchPlaceholder")}
-          value={searchText}
-          disabled={!isOnline}
-          onChangeText={changeSearchText}
-        />
-        {isTooShort && (
-          <Text
-            aria-live="polite"
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            style={styles.hint}
-          >
-            {t("keywordTooShort", { length: MIN_KEYWORD_LENGTH })}
-          </Text>
-        )}
-        <CategoryChips
-          category={filter.category}
-          isSearching={mode === "search"}
-          disabled={!isOnline}
-          onSelect={selectCategory}
-        />
-      </View>
-      {isOnline ? (
-        <CatalogResults
-          // Each filter starts at the top of its list.
-          key={JSON.stringify(filter)}
-          filter={filter}
-          onClearCategory={() => selectCategory(null)}
-        />
-      ) : (
-        <OfflineState />
-      )}
+    <TabScreen title={title} actions={<LanguageFilter />}>
+      {controls}
+      <CatalogResults
+        // Each filter starts at the top of its list.
+        key={JSON.stringify(filter)}
+        filter={filter}
+        onClearCategory={() => selectCategory(null)}
+      />
     </TabScreen>
   );
 }

@@ -70,7 +70,7 @@ describe("browsing", () => {
   it("shows the books of the selected category", async () => {
     await openDiscover();
 
-    await pressControl("Mystery", "radio");
+    await pressControl("Mystery");
 
     expect(queryBook("The Moonstone")).toBeOnTheScreen();
     expect(queryBook("Walden")).toBeNull();
@@ -78,7 +78,7 @@ describe("browsing", () => {
 
   it("filters by the selected language", async () => {
     await openDiscover();
-    await pressControl("All", "radio");
+    await pressControl("All");
 
     await pressControl("Language: English");
     await pressControl("French", "radio");
@@ -149,7 +149,7 @@ describe("search", () => {
 
   it("returns to the browsed category when the field is cleared", async () => {
     await openDiscover();
-    await pressControl("Mystery", "radio");
+    await pressControl("Mystery");
     typeSearchText("walden");
     await findBook("Walden");
 
