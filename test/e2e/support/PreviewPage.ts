@@ -52,6 +52,17 @@ export class PreviewPage {
     });
   }
 
+  enablePremium() {
+    return this.operatePanel(async (panel) => {
+      const checkbox = panel.getByRole("checkbox", {
+        name: "Premium",
+        exact: true,
+      });
+      await checkbox.click();
+      await expect(checkbox).toBeChecked();
+    });
+  }
+
   loadSamples() {
     return this.pressPanelButton("Load sample books and nights");
   }

@@ -7,7 +7,7 @@ import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { lastHeartRateAtom, recentHeartRateAtom } from "../atoms/nightAtoms";
 import { HeartRateLine } from "./chart/HeartRateLine";
-import { buildHeartRateSeries } from "./chart/heartRateSeries";
+import { buildHeartRateSeries, smoothSamples } from "./chart/heartRateSeries";
 
 const SPARKLINE_HEIGHT = 48;
 
@@ -28,7 +28,7 @@ export function LiveHeartRate(): ReactElement | null {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <HeartRateLine
-          series={buildHeartRateSeries(samples)}
+          series={buildHeartRateSeries(smoothSamples(samples))}
           timeRange={{
             min: Date.parse(samples[0].at),
             max: Date.parse(lastSample.at),

@@ -6,6 +6,7 @@ import type { Range } from "./scales";
 const MIN_GAP_SEC = 100;
 /** Neighboring means are one interval apart, so a longer distance is a missing one. */
 const GAP_INTERVAL_RATIO = 1.75;
+const SMOOTHING_TIME_CONSTANT_MS = 90_000;
 const AXIS_MARGIN_BPM = 4;
 const EMPTY_AXIS_RANGE: Range = { min: 45, max: 75 };
 
@@ -69,4 +70,16 @@ export function findBpmAt(
     .sort((left, right) => getDistanceMs(left) - getDistanceMs(right))
     .at(0);
   return nearestPoint ? Math.round(nearestPoint.bpm) : null;
+}
+
+/** An exponential moving average, which shows the trend of raw samples without their short surges. */
+export function smoothSamples(samples: HeartRateSample[]): HeartRateSample[] {
+  let previous = samples[0];
+  return samples.map(({ at, bpm }) => {
+    const previousWeight = Math.exp(
+      (Date.parse(previous.at) - Date.parse(at)) / SMOOTHING_TIME_CONSTANT_MS,
+    );
+    previous = { at, bpm: bpm + (previous.bpm - bpm) * previousWeight };
+    return previous;
+  });
 }
