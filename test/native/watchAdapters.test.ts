@@ -11,8 +11,9 @@ import {
   mockWatchModule,
 } from "../support/watch/mockWatchModule";
 
-jest.mock("../../src/core/platform/native/specs/NativeWatchConnection", () =>
-  jest.requireActual("../support/watch/mockWatchModule"),
+jest.mock(
+  "../../src/core/platform/native/specs/NativeWatchConnection",
+  () => jest.requireActual("../support/watch/mockWatchModule").mockWatchModule,
 );
 
 const { sentAtMs: TIME_MS, playback } = examples.statePlaying.body;

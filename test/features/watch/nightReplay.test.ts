@@ -28,8 +28,10 @@ import {
   type LinkModel,
 } from "../../support/watch/simulatedWatch";
 
-jest.mock("../../../src/core/platform/native/specs/NativeWatchConnection", () =>
-  jest.requireActual("../../support/watch/mockWatchModule"),
+jest.mock(
+  "../../../src/core/platform/native/specs/NativeWatchConnection",
+  () =>
+    jest.requireActual("../../support/watch/mockWatchModule").mockWatchModule,
 );
 
 const MAX_DELIVERY_DELAY_SEC = 300;

@@ -28,5 +28,3 @@ export function emitWatchMessage(body: object) {
 export function emitLinkStatus(status: LinkStatus) {
   statusListener(status);
 }
-
-export default mockWatchModule;
