@@ -64,6 +64,11 @@ export function ContinueCard({
   const chapterIndex = useAtomValue(currentChapterAtom)?.index ?? 0;
   const download = useBookDownload(book.id);
   const [isNarrow, setNarrow] = useState(false);
+  const progress = (
+    <View style={styles.progress}>
+      <LiveBookProgress durationSec={book.durationSec} layout="column" />
+    </View>
+  );
 
   return (
     <SwipeableBook
@@ -78,40 +83,37 @@ export function ContinueCard({
           setNarrow(nativeEvent.layout.width < NARROW_CARD_WIDTH)
         }
       >
-        <BookCover
-          book={book}
-          size={isNarrow ? NARROW_COVER_SIZE : COVER_SIZE}
-        />
-        <View style={styles.labels}>
-          <Text variant="labelMedium" color="primary">
-            {t(isPlaying ? "nowPlaying" : "continueListening")}
-          </Text>
-          <Text variant="headlineSmall" numberOfLines={2}>
-            {book.title}
-          </Text>
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {t("chapterOfCount", {
-              number: chapterIndex + 1,
-              total: chapters.length,
-            })}
-          </Text>
-          {download && <DownloadStatusLine download={download} />}
-          <View style={styles.progress}>
-            <LiveBookProgress durationSec={book.durationSec} layout="column" />
+        <View style={styles.row}>
+          <BookCover
+            book={book}
+            size={isNarrow ? NARROW_COVER_SIZE : COVER_SIZE}
+          />
+          <View style={styles.labels}>
+            <Text variant="labelMedium" color="primary">
+              {t(isPlaying ? "nowPlaying" : "continueListening")}
+            </Text>
+            <Text variant="headlineSmall" numberOfLines={2}>
+              {book.title}
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {t("chapterOfCount", {
+                number: chapterIndex + 1,
+                total: chapters.length,
+              })}
+            </Text>
+            {download && <DownloadStatusLine download={download} />}
+            {!isNarrow && progress}
           </View>
         </View>
+        {isNarrow && progress}
       </Card>
     </SwipeableBook>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
-    marginHorizontal: spacing.lg,
-  },
+  card: { gap: spacing.xs, marginHorizontal: spacing.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   labels: { flex: 1, gap: 2 },
   progress: {
     justifyContent: "center",
