@@ -16,7 +16,7 @@ async function openBookDetail(options?: BookOptions) {
 }
 
 async function selectBookmarkAction(name: string) {
-  await pressControl("Bookmarks", "radio");
+  await pressControl("Bookmarks");
   await pressControl("Options for the bookmark at 00:10:00");
   await pressControl(name);
 }
@@ -43,7 +43,7 @@ it("plays a finished book again from its start", async () => {
 
 it("seeks to a pressed bookmark without starting playback", async () => {
   const { player } = await openBookDetail();
-  await pressControl("Bookmarks", "radio");
+  await pressControl("Bookmarks");
 
   await pressControl("The picnic");
 
@@ -84,7 +84,7 @@ it("seeks to a pressed position history entry", async () => {
     await player.restorePosition(book.id, 1200);
     await player.seekToPosition(5000);
   });
-  await pressControl("History", "radio");
+  await pressControl("History");
 
   await pressControl("Before a jump");
 
