@@ -3,7 +3,10 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { isPremiumAtom } from "../../src/atoms/premiumAtoms";
 import { hasErrorCode } from "../../src/core/api/ApiError";
-import { isSignedInAtom } from "../../src/features/auth/atoms/authAtoms";
+import {
+  accountEmailAtom,
+  isSignedInAtom,
+} from "../../src/features/auth/atoms/authAtoms";
 import {
   expirePremium,
   expireTokens,
@@ -39,10 +42,22 @@ function LatestCode({ preview }: SectionProps): ReactElement {
 
 export function AccountSection({ preview }: SectionProps): ReactElement {
   const { auth, platform } = preview;
+  const { store } = preview.context;
   const isPremium = useAtomValue(isPremiumAtom);
   const isSignedIn = useAtomValue(isSignedInAtom);
   const [isRefusing, setRefusing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // Signing out ends Premium from the checkbox, as it ends a purchased one.
+  useEffect(
+    () =>
+      store.sub(accountEmailAtom, () => {
+        if (store.get(accountEmailAtom) === null) {
+          void setPremiumOverride(platform.secureStorage, null);
+        }
+      }),
+    [platform, store],
+  );
 
   function reportOutcome(request: Promise<unknown>): Promise<void> {
     return request.then(
@@ -57,11 +72,9 @@ export function AccountSection({ preview }: SectionProps): ReactElement {
   }
 
   async function endSubscription(): Promise<void> {
+    await setPremium(preview, false);
     if (isSignedIn) {
-      await setPremiumOverride(platform.secureStorage, null);
       await expirePremium(auth.apiClient);
-    } else {
-      await setPremium(preview, false);
     }
   }
 
@@ -75,7 +88,9 @@ export function AccountSection({ preview }: SectionProps): ReactElement {
       <PanelCheckbox
         label="Premium"
         checked={isPremium}
-        onChange={(checked) => setPremium(preview, checked)}
+        onChange={(checked) =>
+          reportOutcome(checked ? setPremium(preview, true) : endSubscription())
+        }
       />
       <PanelCheckbox
         label="Store refuses purchases"

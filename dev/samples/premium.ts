@@ -6,6 +6,11 @@ export async function setPremium(
   { context, subscription }: Runtime,
   isPremium: boolean,
 ): Promise<void> {
-  await setPremiumOverride(context.platform.secureStorage, isPremium);
+  const { secureStorage } = context.platform;
+  await setPremiumOverride(secureStorage, isPremium);
   await subscription.refreshEntitlement();
+  if (!isPremium) {
+    // From now on, the server decides again.
+    await setPremiumOverride(secureStorage, null);
+  }
 }

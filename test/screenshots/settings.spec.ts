@@ -3,6 +3,10 @@ import { test } from "./support/fixtures";
 
 test("playback and sleep settings", async ({ app, captureScreen }) => {
   await app.loadSamples();
+  await signInDirectly(app);
+  await app.page.evaluate(() =>
+    window.preview.subscription.purchasePlan("annual"),
+  );
   await app.openTab("Settings");
   await captureScreen("settings-root");
   await app.getControl("About").scrollIntoViewIfNeeded();

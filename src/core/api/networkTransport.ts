@@ -8,7 +8,7 @@ export const CLOSE_CODE_ABNORMAL = 1006;
 export function createNetworkTransport(baseUrl: string): ApiTransport {
   return {
     baseUrl,
-    httpAdapter: axios.getAdapter("xhr"),
+    httpAdapter: axios.getAdapter(axios.defaults.adapter),
     openSocket(path, { onOpen, onMessage, onClose }) {
       const socket = new WebSocket(baseUrl.replace(/^http/, "ws") + path);
       socket.onopen = onOpen;

@@ -12,12 +12,14 @@ export interface LicenseEntry {
 
 /** Libraries and assets that are compiled into the app without being npm packages. */
 const NATIVE_LIBRARIES = [
+  ["AndroidX", "Apache-2.0", "https://github.com/androidx/androidx"],
   [
     "concurrentqueue",
     "BSD-2-Clause",
     "https://github.com/cameron314/concurrentqueue",
   ],
   ["Hermes", "MIT", "https://github.com/facebook/hermes"],
+  ["Kotlin and kotlinx", "Apache-2.0", "https://github.com/JetBrains/kotlin"],
   ["Material Design Icons", "Apache-2.0", "https://pictogrammers.com"],
   ["miniaudio", "MIT-0", "https://miniaud.io"],
   ["Oboe", "Apache-2.0", "https://github.com/google/oboe"],

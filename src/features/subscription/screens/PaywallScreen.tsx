@@ -41,7 +41,7 @@ export function PaywallScreen(): ReactElement {
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <AppLogo size={56} />
-          <Text role="heading" variant="headlineLarge">
+          <Text role="heading" variant="headlineLarge" style={styles.headline}>
             {t("headline")}
           </Text>
           <BenefitList />
@@ -54,5 +54,6 @@ export function PaywallScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingBottom: 0 },
+  headline: { marginVertical: spacing.xs },
   introduction: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.sm },
 });
