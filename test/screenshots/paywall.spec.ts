@@ -34,7 +34,8 @@ test("paywall before a purchase", async ({ app, captureScreen }) => {
   await app.getText("no subscription to restore").waitFor();
   await captureScreen("paywall-nothing-to-restore");
 
-  await app.advanceSeconds(5);
+  await app.pressControl("Close");
+  await app.pressControl("See plans");
   await app.operatePanel((panel) => panel.getByLabel("Store refuses").check());
   await app.pressControl("Start free trial");
   await app.getText("The store declined").waitFor();

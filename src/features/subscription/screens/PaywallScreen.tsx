@@ -13,13 +13,15 @@ import { spacing } from "../../../theme/spacing";
 import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
 import { BenefitList } from "../components/BenefitList";
 import { PlanPicker } from "../components/PlanPicker";
+import { RestoreBanner } from "../components/RestoreBanner";
 import { SubscribedState } from "../components/SubscribedState";
 import { useRestorePurchases } from "../hooks/useRestorePurchases";
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation("subscription");
   const isPremium = useAtomValue(isPremiumAtom);
-  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const { isRestoring, restoreMessage, restorePurchases } =
+    useRestorePurchases();
   useSignInRedirect();
 
   if (isPremium) {
@@ -38,6 +40,7 @@ export function PaywallScreen(): ReactElement {
         />
       }
     >
+      {restoreMessage !== null && <RestoreBanner message={restoreMessage} />}
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <AppLogo size={56} />

@@ -16,6 +16,7 @@ import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
 import { premiumStatusAtom } from "../atoms/subscriptionAtoms";
 import { BenefitList } from "../components/BenefitList";
 import { PlanCard } from "../components/PlanCard";
+import { RestoreBanner } from "../components/RestoreBanner";
 import { VerificationBanner } from "../components/VerificationBanner";
 import { usePremiumSummary } from "../hooks/usePremiumSummary";
 import { useRestorePurchases } from "../hooks/useRestorePurchases";
@@ -31,7 +32,8 @@ export function SubscriptionScreen(): ReactElement {
   const runAction = useRunAction();
   const isFree = useAtomValue(premiumStatusAtom) === "free";
   const summary = usePremiumSummary();
-  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const { isRestoring, restoreMessage, restorePurchases } =
+    useRestorePurchases();
   useSignInRedirect();
 
   return (
@@ -46,6 +48,7 @@ export function SubscriptionScreen(): ReactElement {
         )
       }
     >
+      {restoreMessage !== null && <RestoreBanner message={restoreMessage} />}
       <ScrollContent>
         <VerificationBanner />
         <PlanCard

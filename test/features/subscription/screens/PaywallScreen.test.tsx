@@ -10,7 +10,7 @@ import {
 } from "../../../support/accountScenarios";
 import { pressControl } from "../../../support/renderApp";
 import { openSettings } from "../../../support/settingsNavigation";
-import { getToast, launchApp, performAction } from "../../../support/testApp";
+import { launchApp, performAction } from "../../../support/testApp";
 import {
   createTestPlatform,
   flushPromises,
@@ -101,9 +101,9 @@ test("the phone's Billing says that it cannot sell a subscription", async () => 
 });
 
 test("Restore says when there is nothing to restore", async () => {
-  const app = await openPaywall(await launchSignedInApp());
+  await openPaywall(await launchSignedInApp());
   await pressControl("Restore");
-  expect(getToast(app).message).toBe(
+  expect(screen.getByRole("alert")).toHaveTextContent(
     "This account has no subscription to restore.",
   );
 });
