@@ -13,7 +13,7 @@ test("tapping a bookmark returns to its position", async () => {
   expect(player.getPositionSec()).toBe(3600);
 
   await pressControl("More options");
-  await pressControl("Bookmarks and history");
+  await pressControl("Book details and bookmarks");
   await pressControl("Bookmarks");
   await pressControl(/quote/);
 

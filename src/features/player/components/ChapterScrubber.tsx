@@ -86,9 +86,12 @@ export function ChapterScrubber({
           align="center"
           style={styles.bookTime}
         >
-          {t("scrubber.bookTimeLeft", {
-            duration: formatDuration(bookRemainingSec),
-          })}
+          {t(
+            bookRemainingSec > 0 ? "scrubber.bookTimeLeft" : "scrubber.bookEnd",
+            {
+              duration: formatDuration(bookRemainingSec),
+            },
+          )}
         </Text>
         <Text tabular variant="bodySmall" color="onSurfaceVariant">
           {t("scrubber.chapterTimeLeft", {
