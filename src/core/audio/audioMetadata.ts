@@ -10,7 +10,7 @@ import type { FileSystem } from "../platform/FileSystem";
 import { type AudioExtension, findAudioExtension } from "./audioFormats";
 import { MAX_READ_BYTES, StoredFileTokenizer } from "./StoredFileTokenizer";
 
-export const MAX_MARKER_COUNT = 10_000;
+const MAX_MARKER_COUNT = 10_000;
 
 const PARSER_OPTIONS: IOptions = {
   duration: true,
