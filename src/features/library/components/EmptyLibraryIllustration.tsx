@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
-const SIZE = 156;
+const SIZE = 132;
 
 /** A stack of books under the moon. */
 export function EmptyLibraryIllustration(): ReactElement {
