@@ -1,3 +1,3 @@
-import appConfig from "../../app.json";
+import packageManifest from "../../package.json";
 
-export const APP_VERSION = appConfig.expo.version;
+export const APP_VERSION = packageManifest.version;

@@ -61,7 +61,7 @@ test("diagnostics and legal documents", async ({ app, captureScreen }) => {
   await app.openTab("Settings");
   await app.pressControl(/^Diagnostics/);
   await captureScreen("settings-diagnostics");
-  await app.pressControl("Keep a diagnostics log", "switch");
+  await app.pressControl("Keep a log", "switch");
   await captureScreen("settings-diagnostics-off");
   await app.pressControl("Back");
 

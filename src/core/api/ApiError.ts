@@ -1,7 +1,7 @@
 import type { ApiSchemas } from "./ApiSchemas";
 
 /** The server's codes, and three for a request that got no valid answer. */
-export type ApiErrorCode =
+type ApiErrorCode =
   ApiSchemas["ErrorCode"] | "timeout" | "unreachable" | "invalid_response";
 
 export class ApiError extends Error {

@@ -21,3 +21,8 @@ test.each([
   await openSettings(await launchApp(), "About", "Open-source licenses", name);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test("shows the app's version", async () => {
+  await openSettings(await launchApp(), "About");
+  expect(screen.getByText(/^Version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+});

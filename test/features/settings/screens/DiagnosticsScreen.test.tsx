@@ -31,6 +31,6 @@ test("Erase log empties the list", async () => {
 });
 
 test("opting out empties the list and says that the log is off", async () => {
-  await pressControl("Keep a diagnostics log", "switch");
+  await pressControl("Keep a log", "switch");
   expect(screen.getByText("The log is off")).toBeOnTheScreen();
 });
