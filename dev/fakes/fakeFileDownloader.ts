@@ -7,7 +7,7 @@ interface StalledTransfer {
   dropConnection(): void;
 }
 
-export interface FakeFileDownloader extends FileDownloader {
+interface FakeFileDownloader extends FileDownloader {
   /** Response bodies by URL. Any other URL returns status 404. */
   remoteFiles: Map<string, Uint8Array>;
   /** A transfer of one of these URLs stalls with half of the file written. */

@@ -2,6 +2,7 @@ import { updateDownloadJob } from "../../../core/database/repositories/downloadJ
 import { DiskFullError } from "../../../core/platform/FileSystem";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import type { DownloadError, DownloadJob } from "../../../models/DownloadJob";
+import { loadedBookAtom } from "../../player/atoms/playerAtoms";
 import { bookDownloadsAtom } from "../atoms/downloadAtoms";
 import type { JobExecutor } from "./jobExecutor";
 import {
@@ -13,7 +14,7 @@ import {
 } from "./jobScheduling";
 
 /** Runs the jobs of each book in turn, retries them and publishes their progress. */
-export interface DownloadQueue {
+interface DownloadQueue {
   /** Tracks a book's stored `jobs`. The book must be new to the queue, or suspended. */
   loadBook(bookId: string, jobs: DownloadJob[]): void;
   /** Aborts the book's transfers and resolves once they have ended. None starts before `loadBook`. */
@@ -35,9 +36,18 @@ export function startDownloadQueue(
   const { appLifecycle, clock, networkMonitor } = platform;
   const jobsByBookId = new Map<string, TrackedJob[]>();
   const attempts = new Map<TrackedJob, Attempt>();
-  const listAllJobs = (): TrackedJob[] => [...jobsByBookId.values()].flat();
   const listBookJobs = (bookId: string): TrackedJob[] =>
     jobsByBookId.get(bookId) ?? [];
+
+  /** The book in the player comes first, so that playback does not wait for other books. */
+  function listAllJobs(): TrackedJob[] {
+    const loadedBookId = store.get(loadedBookAtom)?.book.id;
+    const jobs = [...jobsByBookId.values()].flat();
+    return [
+      ...jobs.filter(({ bookId }) => bookId === loadedBookId),
+      ...jobs.filter(({ bookId }) => bookId !== loadedBookId),
+    ];
+  }
 
   function publishBook(bookId: string): void {
     const jobs = jobsByBookId.get(bookId);

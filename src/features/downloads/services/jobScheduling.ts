@@ -19,7 +19,7 @@ export function isJobPending({ state }: DownloadJob): boolean {
   return state === "queued" || state === "downloading";
 }
 
-export function isSectionJob({ chapterIndex }: DownloadJob): boolean {
+function isSectionJob({ chapterIndex }: DownloadJob): boolean {
   return chapterIndex !== null;
 }
 

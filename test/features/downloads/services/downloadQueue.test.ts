@@ -101,6 +101,16 @@ describe("the queue", () => {
     expect(secondBook.getRequestedIndexes()).toEqual([0]);
   });
 
+  it("gives the next free slot to the book in the player", async () => {
+    const app = await launchDownloadingApp(ALL_STALLING);
+    const secondBook = await startDownload(app, ALL_STALLING, { id: "2" });
+    await app.player.playBook(secondBook.bookId);
+
+    await app.finishSection(0);
+
+    expect(secondBook.getRequestedIndexes()).toEqual([0]);
+  });
+
   it("publishes the bytes of finished and running sections", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
 
