@@ -1,5 +1,5 @@
 // The player's rules on the phone's adapters, with no component mounted.
-import "react-native/Libraries/Core/setUpXHR";
+import "./mocks/hermesGlobals";
 import "./mocks/installMocks";
 
 import { createNativePlatform } from "../../src/core/platform/native/createNativePlatform";
@@ -25,6 +25,10 @@ import { selectStoredRows } from "./mocks/sqlite";
 
 const BOOK_ID = "book";
 const START_POSITION_SEC = 100;
+
+beforeAll(() => {
+  require("react-native-get-random-values");
+});
 
 async function startPlayingOn(route: typeof PHONE_ROUTE) {
   setCurrentRoute(route);
