@@ -7,10 +7,10 @@ export interface EmailedCode {
   code: string;
 }
 
-/** Returns the latest code sent to `email`, or to any address. */
+/** Returns the latest code sent to `email`. */
 export function fetchEmailedCode(
   client: ApiClient,
-  email?: string,
+  email: string,
 ): Promise<EmailedCode> {
   return client.sendRequest({ url: "/dev/code", params: { email } });
 }

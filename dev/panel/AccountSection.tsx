@@ -28,9 +28,9 @@ function LatestCode({ preview }: SectionProps): ReactElement {
 
   useEffect(
     () =>
-      preview.platform.apiTransport.addListener("codeSent", () => {
-        fetchEmailedCode(preview.auth.apiClient).then(
-          ({ email, code }) => setText(`Code emailed to ${email}: ${code}`),
+      preview.platform.apiTransport.addListener("codeSent", ({ email }) => {
+        fetchEmailedCode(preview.auth.apiClient, email).then(
+          ({ code }) => setText(`Code emailed to ${email}: ${code}`),
           (error: unknown) => setText(String(error)),
         );
       }),

@@ -1,5 +1,6 @@
 import { AxiosError } from "axios";
 
+import type { ApiSchemas } from "../../src/core/api/ApiSchemas";
 import { createNetworkTransport } from "../../src/core/api/networkTransport";
 import {
   createEventEmitter,
@@ -12,7 +13,7 @@ const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:8000";
 
 interface TransportEvents {
   /** The server has emailed a sign-in code. */
-  codeSent: void;
+  codeSent: ApiSchemas["CodeRequest"];
 }
 
 export type PreviewApiTransport = ApiTransport & EventSource<TransportEvents>;
@@ -33,7 +34,7 @@ export function createPreviewApiTransport(
       }
       const response = await transport.httpAdapter(config);
       if (config.url === "/auth/code") {
-        emitEvent("codeSent");
+        emitEvent("codeSent", JSON.parse(config.data));
       }
       return response;
     },

@@ -20,7 +20,7 @@ test("paywall before a purchase", async ({ app, captureScreen }) => {
   const releasePlans = await holdRequests(app, "**/plans");
   await app.page.route("**/plans", (route) => route.abort(), { times: 1 });
   await app.pressControl("See plans");
-  await app.getControl("Retry").scrollIntoViewIfNeeded();
+  await app.getControl("Retry").waitFor();
   await captureScreen("paywall-error");
 
   await app.pressControl("Retry");

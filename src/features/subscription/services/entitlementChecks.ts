@@ -1,3 +1,4 @@
+import { isPremiumAtom } from "../../../atoms/premiumAtoms";
 import { hasErrorCode } from "../../../core/api/ApiError";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_HOUR } from "../../../core/time/constants";
@@ -31,6 +32,12 @@ export function startEntitlementChecks(
   });
   networkMonitor.addListener("connectivityChanged", ({ isOnline }) => {
     if (isOnline) {
+      checkEntitlement();
+    }
+  });
+  // A subscription that has reached its `expiresAt` may have been renewed.
+  context.store.sub(isPremiumAtom, () => {
+    if (!context.store.get(isPremiumAtom)) {
       checkEntitlement();
     }
   });

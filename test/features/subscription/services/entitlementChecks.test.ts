@@ -52,6 +52,15 @@ test("a purchase made while in the background applies on return", async () => {
   expect(isPremium(app)).toBe(true);
 });
 
+test("a renewal since the last check is found when the cached entitlement expires", async () => {
+  const app = await launchSubscribedApp("monthly");
+  app.platform.appLifecycle.setForeground(false);
+  await skipDays(app, 30.875);
+  await reportPurchase(app.auth.apiClient, "monthly");
+  await skipDays(app, 0.125);
+  expect(isPremium(app)).toBe(true);
+});
+
 test("an invalid response keeps the cached entitlement", async () => {
   const app = await launchSubscribedApp();
   app.platform.server.overrideResponse("GET /entitlement", {
