@@ -13,6 +13,9 @@ const [BOOK] = FAKE_CATALOG;
 const BOOK_ENDPOINT = "GET /discover/book/librivox/1";
 const DOWNLOAD_LABEL = "Download · 0.2 MB";
 
+// The list's render batches run on JS timers.
+jest.useFakeTimers();
+
 async function openCatalogBook(changes?: Partial<typeof BOOK>) {
   const app = await openDiscover();
   app.platform.server.overrideResponse(
