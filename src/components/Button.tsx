@@ -60,6 +60,7 @@ export function Button({
         styles.button,
         !compact && styles.large,
         background && { backgroundColor: colors[background] },
+        loading && styles.loading,
         style,
       ]}
     >
@@ -88,5 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.sheet,
   },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
+  // A busy button ignores presses, but its label must stay readable.
+  loading: { opacity: 1 },
   label: { flexShrink: 1 },
 });

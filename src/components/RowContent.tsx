@@ -12,14 +12,21 @@ export interface RowLabels {
   destructive?: boolean;
 }
 
+interface RowContentProps extends RowLabels {
+  /** Follows the title, and moves below it when both do not fit. */
+  value?: string;
+  children?: ReactNode;
+}
+
 /** The layout of a list row. `children` are its trailing elements. */
 export function RowContent({
   title,
+  value,
   description,
   icon,
   destructive,
   children,
-}: RowLabels & { children?: ReactNode }): ReactElement {
+}: RowContentProps): ReactElement {
   return (
     <View style={styles.row}>
       {icon && (
@@ -30,9 +37,16 @@ export function RowContent({
         />
       )}
       <View style={styles.labels}>
-        <Text variant="bodyLarge" color={destructive ? "error" : "onSurface"}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="bodyLarge"
+            style={styles.title}
+            color={destructive ? "error" : "onSurface"}
+          >
+            {title}
+          </Text>
+          {value !== undefined && <Text color="onSurfaceVariant">{value}</Text>}
+        </View>
         {description !== undefined && (
           <Text variant="bodySmall" color="onSurfaceVariant">
             {description}
@@ -53,4 +67,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   labels: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1 },
 });

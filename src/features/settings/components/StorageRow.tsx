@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RowContent } from "../../../components/RowContent";
-import { Text } from "../../../components/Text";
 import { formatByteSize } from "../../../core/i18n/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { measureStorage } from "../services/storageUsage";
@@ -30,13 +29,8 @@ export function StorageRow(): ReactElement {
             ? t("storage.free", { size: formatByteSize(usage.freeBytes) })
             : t(isError ? "storage.failed" : "storage.measuring")
         }
-      >
-        {usage && (
-          <Text color="onSurfaceVariant">
-            {formatByteSize(usage.usedBytes)}
-          </Text>
-        )}
-      </RowContent>
+        value={usage && formatByteSize(usage.usedBytes)}
+      />
     </View>
   );
 }
