@@ -27,7 +27,7 @@ interface SampleBook {
 }
 
 /** The most recently played book comes last. */
-export const SAMPLE_BOOKS: SampleBook[] = [
+const SAMPLE_BOOKS: SampleBook[] = [
   {
     id: "sample-walden",
     title: "Walden",

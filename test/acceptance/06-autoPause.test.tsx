@@ -1,5 +1,10 @@
 import { getLatestNight, launchBedtimeApp } from "../support/nightScenarios";
-import { openTab, pressControl, renderApp } from "../support/renderApp";
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  runPendingTimers,
+} from "../support/renderApp";
 import { advanceMinutes } from "../support/testApp";
 
 test("10 minutes at 60 bpm after a baseline of 70 pause the book, with the onset at their start", async () => {
@@ -9,6 +14,7 @@ test("10 minutes at 60 bpm after a baseline of 70 pause the book, with the onset
   await pressControl("Open Bedside Mode");
 
   await pressControl(/Start night/, "switch");
+  await runPendingTimers();
   await advanceMinutes(app, 21);
 
   expect(getLatestNight(app)).toMatchObject({

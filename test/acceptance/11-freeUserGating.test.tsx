@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { getLatestNight } from "../support/nightScenarios";
-import { openTab, pressControl, renderApp } from "../support/renderApp";
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  runPendingTimers,
+} from "../support/renderApp";
 import { launchPlayingApp } from "../support/testApp";
 
 test("the Sleep tab shows a free user the teaser, which leads to the Paywall", async () => {
@@ -21,7 +26,8 @@ test("Start night is locked for a free user", async () => {
   await pressControl(/Bedside/);
   expect(screen.getByText("Unlock auto-pause with Premium.")).toBeOnTheScreen();
 
-  await pressControl(/Start night/);
+  await pressControl(/Start night/, "switch");
+  await runPendingTimers();
 
   expect(getLatestNight(app)).toBeNull();
 });

@@ -6,6 +6,10 @@ import { flushPromises } from "./testPlatform";
 
 /** Mounts the whole component tree on the running `app`. */
 export async function renderApp(app: TestApp) {
+  // List batching and animations would otherwise update the tree between act() calls.
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
   render(<App loadRuntime={async () => app} />);
   await performAction(flushPromises);
   await performAction(flushPromises);
@@ -29,4 +33,9 @@ export async function openTab(name: string) {
   );
   await performAction(() => fireEvent.press(tab));
   await performAction(flushPromises);
+}
+
+/** Runs the tree's pending timeouts, such as the one that tells a single tap from a double tap. */
+export function runPendingTimers() {
+  return performAction(() => jest.runOnlyPendingTimers());
 }

@@ -26,7 +26,12 @@ function scaleText(page: Page) {
       const isCoverText =
         element.parentElement?.firstElementChild?.tagName === "svg" &&
         element.closest("[aria-hidden]");
-      if (!isCoverText && !fontFamily.includes("MaterialDesignIcons")) {
+      const isTabLabel = element.closest("[role=tab]");
+      if (
+        !isCoverText &&
+        !isTabLabel &&
+        !fontFamily.includes("MaterialDesignIcons")
+      ) {
         const scale = Math.max(
           1,
           Math.min(requestedScale, MAX_SCALED_FONT_SIZE / parseFloat(fontSize)),
