@@ -18,7 +18,7 @@ from dev.database import prepare_database
 from dev.providers import answer_provider_request
 from dev.settings import DevSettings, build_local_settings
 from dev.smtp_sink import run_smtp_sink
-from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.providers.errors import ProviderError
 from dozemark.database import format_database_error
 from dozemark.services import open_services
 from dozemark.settings import DEFAULT_SYNC_REQUEST_INTERVAL_SEC, Settings, format_settings_error

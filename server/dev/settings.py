@@ -40,6 +40,7 @@ def build_local_settings(
         smtp_password=None,
         smtp_sender="Dozemark <sign-in@example.com>",
         codes_per_address_per_hour=UNREACHABLE_RATE_LIMIT,
+        codes_per_address_and_client_per_hour=UNREACHABLE_RATE_LIMIT,
         codes_per_client_per_hour=UNREACHABLE_RATE_LIMIT,
         verifications_per_client_per_hour=UNREACHABLE_RATE_LIMIT,
         cover_fetches_per_client_per_hour=UNREACHABLE_RATE_LIMIT,

@@ -9,7 +9,7 @@ import typer
 import uvicorn
 
 from dozemark.auth.schemas import normalize_email
-from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.providers.errors import ProviderError
 from dozemark.database import DATABASE_UNAVAILABLE_ERRORS, format_database_error
 from dozemark.entitlement.schemas import PlanId
 from dozemark.jobs import Job, run_job
@@ -41,6 +41,8 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        # The app applies the proxy headers itself.
+        proxy_headers=False,
         ws_max_size=MAX_BODY_BYTES,
         timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SEC,
     )

@@ -5,6 +5,7 @@ from importlib.metadata import version
 import httpx
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dozemark.auth.router import router as auth_router
 from dozemark.catalog.router import router as catalog_router
@@ -16,7 +17,7 @@ from dozemark.media.router import router as media_router
 from dozemark.openapi import ApiWithMessageSchemas
 from dozemark.request_limits import RequestLimitMiddleware
 from dozemark.services import open_services
-from dozemark.settings import Settings
+from dozemark.settings import Settings, load_settings
 
 ROUTERS = (
     health_router,
@@ -31,12 +32,13 @@ ROUTERS = (
 def create_app(
     settings: Settings | None = None, transport: httpx.AsyncBaseTransport | None = None
 ) -> FastAPI:
-    """Create the API. Without `settings`, it reads them from the environment at startup."""
+    """Create the API. Without `settings`, it reads them from the environment."""
+    settings = settings or load_settings()
 
     @asynccontextmanager
     async def run_services(app: FastAPI) -> AsyncIterator[None]:
         async with (
-            open_services(settings or Settings(), transport) as services,
+            open_services(settings, transport) as services,
             services.user_changes.listen(),
         ):
             app.state.services = services
@@ -50,6 +52,8 @@ def create_app(
         redoc_url=None,
     )
     app.add_middleware(RequestLimitMiddleware)
+    # uvicorn's own instance of this middleware does not read `.env`.
+    app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.forwarded_allow_ips)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -3,13 +3,11 @@
 import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from ipaddress import IPv6Address, IPv6Network
-from typing import Annotated
 
-from fastapi import Depends, Request
 from pydantic import SecretStr
 from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dozemark.database import Base, Database
@@ -17,7 +15,6 @@ from dozemark.errors import ApiError, ErrorCode
 from dozemark.hashing import compute_keyed_hash
 
 WINDOW = timedelta(hours=1)
-IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 class RateLimitCounter(Base):
@@ -31,6 +28,8 @@ class RateLimitCounter(Base):
 @dataclass(frozen=True)
 class RateLimit:
     name: str
+    subject: str
+    """Whose requests are counted, such as a client id or an email address."""
     requests_per_hour: int
 
 
@@ -39,59 +38,48 @@ class RateLimiter:
         self._database = database
         self._secret = secret
 
-    async def count_request(self, limit: RateLimit, subject: str) -> None:
-        """Count one request by `subject`, and raise `rate_limited` when it exceeds `limit`."""
+    async def count_request(self, *limits: RateLimit) -> None:
+        """Count one request against all `limits`, or raise `rate_limited` and count nothing."""
         now = datetime.now(UTC)
-        is_expired = RateLimitCounter.expires_at <= now
-        statement = (
-            insert(RateLimitCounter)
-            .values(
-                key_hash=self._hash_key(limit, subject), request_count=1, expires_at=now + WINDOW
-            )
-            .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key_hash],
-                set_={
-                    "request_count": case(
-                        (is_expired, 1), else_=RateLimitCounter.request_count + 1
-                    ),
-                    "expires_at": case(
-                        (is_expired, now + WINDOW), else_=RateLimitCounter.expires_at
-                    ),
-                },
-            )
-            .returning(RateLimitCounter)
+        async with self._database.begin() as session:
+            for limit in limits:
+                counter = await _increment_counter(session, self._hash_key(limit), now)
+                if counter.request_count > limit.requests_per_hour:
+                    raise ApiError(
+                        ErrorCode.RATE_LIMITED,
+                        f"Exceeded the limit of {limit.requests_per_hour} {limit.name} per hour.",
+                        retry_after_sec=math.ceil((counter.expires_at - now).total_seconds()),
+                    )
+
+    async def refund_request(self, *limits: RateLimit) -> None:
+        """Undo `count_request` for a request that had no effect."""
+        async with self._database.begin() as session:
+            for limit in limits:
+                await session.execute(
+                    update(RateLimitCounter)
+                    .where(RateLimitCounter.key_hash == self._hash_key(limit))
+                    .values(request_count=RateLimitCounter.request_count - 1)
+                )
+
+    def _hash_key(self, limit: RateLimit) -> str:
+        return compute_keyed_hash(self._secret, "rate-limit", limit.name, limit.subject)
+
+
+async def _increment_counter(
+    session: AsyncSession, key_hash: str, now: datetime
+) -> RateLimitCounter:
+    """Add 1 to the counter, starting a new window when it is absent or has expired."""
+    is_expired = RateLimitCounter.expires_at <= now
+    statement = (
+        insert(RateLimitCounter)
+        .values(key_hash=key_hash, request_count=1, expires_at=now + WINDOW)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "expires_at": case((is_expired, now + WINDOW), else_=RateLimitCounter.expires_at),
+            },
         )
-        async with self._database.begin() as session:
-            counter = (await session.scalars(statement)).one()
-        if counter.request_count > limit.requests_per_hour:
-            raise ApiError(
-                ErrorCode.RATE_LIMITED,
-                f"Exceeded the limit of {limit.requests_per_hour} {limit.name} per hour.",
-                retry_after_sec=math.ceil((counter.expires_at - now).total_seconds()),
-            )
-
-    async def refund_request(self, limit: RateLimit, subject: str) -> None:
-        """Undo `count_request` for a request that failed through the server's fault."""
-        async with self._database.begin() as session:
-            await session.execute(
-                update(RateLimitCounter)
-                .where(RateLimitCounter.key_hash == self._hash_key(limit, subject))
-                .values(request_count=RateLimitCounter.request_count - 1)
-            )
-
-    def _hash_key(self, limit: RateLimit, subject: str) -> str:
-        return compute_keyed_hash(self._secret, "rate-limit", limit.name, subject)
-
-
-async def get_client_id(request: Request) -> str:
-    """Identify a client by its IPv4 address or IPv6 prefix, since it controls the whole prefix."""
-    host = request.client.host if request.client else ""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    network = IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
-    return str(address.ipv4_mapped or network)
-
-
-ClientId = Annotated[str, Depends(get_client_id)]
+        .returning(RateLimitCounter)
+    )
+    return (await session.scalars(statement)).one()

@@ -45,6 +45,7 @@ class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = 10
     celery_broker_url: str | None = Field(default=None, repr=False)
     media_directory: Path = Path("var/media")
+    forwarded_allow_ips: str = "127.0.0.1,::1"
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)
@@ -53,7 +54,8 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: NameEmail
 
-    codes_per_address_per_hour: PositiveInt = 5
+    codes_per_address_per_hour: PositiveInt = 10
+    codes_per_address_and_client_per_hour: PositiveInt = 5
     codes_per_client_per_hour: PositiveInt = 30
     verifications_per_client_per_hour: PositiveInt = 100
     cover_fetches_per_client_per_hour: PositiveInt = 3000

@@ -36,3 +36,23 @@ async def test_smtp_outage_does_not_count_toward_the_address_limit(
     for _ in range(6):
         await client.post("/auth/code", json={"email": EMAIL})
     assert await request_code()
+
+
+@pytest.mark.parametrize(
+    ("smtp_reply", "expected_error"),
+    [
+        ("550 5.1.1 User unknown", (422, "invalid_email")),
+        ("550 5.1.2 Domain not found", (422, "invalid_email")),
+        ("554 5.7.1 Relay access denied", (503, "email_unavailable")),
+        ("450 4.2.0 Greylisted", (503, "email_unavailable")),
+    ],
+)
+async def test_refused_recipient_is_invalid_only_when_it_does_not_exist(
+    anonymous_client, smtp_sink, smtp_reply, expected_error
+):
+    async def refuse_recipient(server, session, envelope, address, options):
+        return smtp_reply
+
+    smtp_sink.handle_RCPT = refuse_recipient
+    response = await anonymous_client.post("/auth/code", json={"email": EMAIL})
+    assert get_error(response) == expected_error

@@ -2,10 +2,12 @@ import asyncio
 
 import pytest
 
+from dozemark.catalog.archive_cache import MAX_CONCURRENT_REQUESTS
 from dozemark.catalog.models import ArchiveCacheEntry
 from tests.support.helpers import get_error, move_into_past, wait_for_row_count
 from tests.support.providers import (
     PROVIDER_FAILURES,
+    build_item,
     build_record,
     build_records,
     respond_with,
@@ -144,3 +146,22 @@ async def test_no_request_is_sent_until_retry_after_has_passed(client, archive):
 async def test_requests_identify_the_server(search_ids, archive):
     await search_ids("harbor")
     assert archive.requests[0].headers["User-Agent"].startswith("Dozemark/")
+
+
+async def test_stalled_searches_do_not_block_a_book_request(
+    sync_records, create_client, token, archive
+):
+    async def stall_searches(request):
+        if request.url.path == "/advancedsearch.php":
+            await asyncio.Event().wait()
+        return archive.answer_request(request)
+
+    await sync_records(build_record(1, "Lighthouse Keepers"))
+    archive.handler = stall_searches
+    archive.item = build_item()
+    client = await create_client(token=token, archive_grace_period_sec=0)
+    for length in range(2, 11):
+        await client.get("/discover/search", params={"q": "lighthouse"[:length]})
+    await client.get("/discover/book/archive/tides")
+    paths = [request.url.path for request in archive.requests]
+    assert paths == ["/advancedsearch.php"] * MAX_CONCURRENT_REQUESTS + ["/metadata/tides"]

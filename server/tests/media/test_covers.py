@@ -1,4 +1,6 @@
 import asyncio
+import os
+from datetime import UTC, datetime, timedelta
 from io import BytesIO
 
 import httpx
@@ -85,7 +87,7 @@ async def test_redirect_to_a_storage_node_is_followed(client, archive):
 async def test_redirect_to_another_origin_is_not_followed(client, archive, location):
     archive.handler = redirect_to(location)
     assert get_error(await client.get(COVER_URL)) == (404, "not_found")
-    assert len(archive.requests) == 1
+    assert location not in [str(request.url) for request in archive.requests]
 
 
 @pytest.mark.parametrize("case", UNUSABLE_SOURCES)
@@ -94,7 +96,7 @@ async def test_unusable_source_is_not_found(client, archive, case):
     assert get_error(await client.get(COVER_URL)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("failure", ["empty_500", "rate_limited", "timeout"])
+@pytest.mark.parametrize("failure", ["empty_500", "html_outage_page", "rate_limited", "timeout"])
 async def test_archive_failure_is_reported(client, archive, failure):
     archive.handler = PROVIDER_FAILURES[failure]
     assert get_error(await client.get(COVER_URL)) == (503, "provider_unavailable")
@@ -104,3 +106,45 @@ async def test_rate_limit_applies_only_to_covers_not_yet_stored(create_client):
     client = await create_client(cover_fetches_per_client_per_hour=1)
     urls = [COVER_URL, "/media/covers/librivox/2.jpg", COVER_URL]
     assert [(await client.get(url)).status_code for url in urls] == [200, 429, 200]
+
+
+async def test_missing_artwork_falls_back_to_the_item_thumbnail(client, archive):
+    def serve_only_the_thumbnail(request):
+        if request.url.path == "/services/img/item_1":
+            return httpx.Response(200, content=encode_png(180, 180))
+        return httpx.Response(404)
+
+    archive.handler = serve_only_the_thumbnail
+    assert (await client.get(COVER_URL)).status_code == 200
+
+
+async def test_unusable_source_is_not_fetched_again(client, archive):
+    archive.handler = UNUSABLE_SOURCES["missing"]
+    await client.get(COVER_URL)
+    archive.requests.clear()
+    assert get_error(await client.get(COVER_URL)) == (404, "not_found")
+    assert archive.requests == []
+
+
+async def test_unusable_source_is_fetched_again_after_a_day(client, archive, settings):
+    archive.handler = UNUSABLE_SOURCES["missing"]
+    await client.get(COVER_URL)
+    yesterday = (datetime.now(UTC) - timedelta(days=1)).timestamp()
+    for path in settings.media_directory.rglob("*.jpg"):
+        os.utime(path, (yesterday, yesterday))
+    archive.handler = respond_with(200, content=encode_png(10, 10))
+    assert (await client.get(COVER_URL)).status_code == 200
+
+
+async def test_outage_page_is_not_cached_as_a_missing_cover(client, archive):
+    archive.handler = PROVIDER_FAILURES["html_outage_page"]
+    await client.get(COVER_URL)
+    archive.handler = respond_with(200, content=encode_png(10, 10))
+    assert (await client.get(COVER_URL)).status_code == 200
+
+
+async def test_no_cover_is_fetched_until_retry_after_has_passed(client, archive):
+    archive.handler = respond_with(429, headers={"Retry-After": "600"})
+    await client.get(COVER_URL)
+    await client.get("/media/covers/librivox/2.jpg")
+    assert len(archive.requests) == 1

@@ -22,27 +22,27 @@ class SignInCodeService:
         self._settings = settings
         self._database = database
         self._rate_limiter = rate_limiter
-        self._address_limit = RateLimit("codes per address", settings.codes_per_address_per_hour)
-        self._client_limit = RateLimit("codes per client", settings.codes_per_client_per_hour)
-        self._verification_limit = RateLimit(
-            "verifications per client", settings.verifications_per_client_per_hour
-        )
 
     async def send_code(self, email: str, client_id: str) -> None:
         """Email a new code. The previous code stays valid when delivery fails."""
-        await self._rate_limiter.count_request(self._client_limit, client_id)
-        await self._rate_limiter.count_request(self._address_limit, email)
+        settings = self._settings
+        client_limit = RateLimit("codes per client", client_id, settings.codes_per_client_per_hour)
+        address_limits = self._list_address_limits(email, client_id)
+        await self._rate_limiter.count_request(client_limit, *address_limits)
         code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
         try:
-            await send_code_email(self._settings, email, code, CODE_LIFETIME)
+            await send_code_email(settings, email, code, CODE_LIFETIME)
         except ApiError:
-            await self._rate_limiter.refund_request(self._address_limit, email)
+            await self._rate_limiter.refund_request(*address_limits)
             raise
         await self._store_code(email, code)
 
     async def consume_code(self, email: str, code: str, client_id: str) -> None:
         """Delete the address's code when it equals `code`; otherwise raise `ApiError`."""
-        await self._rate_limiter.count_request(self._verification_limit, client_id)
+        requests_per_hour = self._settings.verifications_per_client_per_hour
+        await self._rate_limiter.count_request(
+            RateLimit("verifications per client", client_id, requests_per_hour)
+        )
         async with self._database.begin() as session:
             # The row lock serializes concurrent attempts.
             stored = await session.get(SignInCode, email, with_for_update=True)
@@ -59,6 +59,17 @@ class SignInCodeService:
         raise ApiError(
             ErrorCode.TOO_MANY_ATTEMPTS, f"The code is locked after {MAX_ATTEMPT_COUNT} attempts."
         )
+
+    def _list_address_limits(self, email: str, client_id: str) -> list[RateLimit]:
+        """One client gets only part of an address's limit, so that it cannot use up the owner's."""
+        return [
+            RateLimit(
+                "codes per address and client",
+                f"{email} {client_id}",
+                self._settings.codes_per_address_and_client_per_hour,
+            ),
+            RateLimit("codes per address", email, self._settings.codes_per_address_per_hour),
+        ]
 
     async def _store_code(self, email: str, code: str) -> None:
         row = {

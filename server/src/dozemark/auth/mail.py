@@ -1,4 +1,5 @@
 import logging
+import re
 from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -11,6 +12,8 @@ from dozemark.errors import ApiError, ErrorCode
 from dozemark.settings import Settings
 
 SMTP_TIMEOUT_SEC = 10
+# The enhanced status codes for a bad destination mailbox, domain or syntax (RFC 3463, RFC 7505).
+UNKNOWN_RECIPIENT_STATUS = re.compile(r"5\.1\.(1|2|3|10)\b")
 
 TEMPLATE_DIRECTORY = files("dozemark.auth") / "templates"
 TEXT_TEMPLATE = Template((TEMPLATE_DIRECTORY / "sign_in_code.txt").read_text("utf-8"))
@@ -35,11 +38,19 @@ async def send_code_email(
             timeout=SMTP_TIMEOUT_SEC,
         )
     except (aiosmtplib.SMTPException, OSError) as error:
+        if _is_unknown_recipient(error):
+            raise ApiError(ErrorCode.INVALID_EMAIL, "The address cannot receive email.") from error
         # An SMTP reply can quote the recipient or the subject, so only its type is logged.
         logger.error(
             "SMTP delivery through %s failed: %s", settings.smtp_host, type(error).__name__
         )
         raise ApiError(ErrorCode.EMAIL_UNAVAILABLE, "The email could not be sent.") from error
+
+
+def _is_unknown_recipient(error: Exception) -> bool:
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and any(
+        UNKNOWN_RECIPIENT_STATUS.match(refusal.message) for refusal in error.recipients
+    )
 
 
 def _build_message(sender: str, recipient: str, code: str, lifetime: timedelta) -> EmailMessage:

@@ -3,8 +3,8 @@ from fastapi import APIRouter, status
 from dozemark.auth.codes import CODE_LIFETIME
 from dozemark.auth.dependencies import CurrentSession
 from dozemark.auth.schemas import CodeRequest, CodeResponse, Session, VerifyRequest
+from dozemark.client_id import ClientId
 from dozemark.errors import ErrorCode, describe_errors
-from dozemark.rate_limits import ClientId
 from dozemark.services import AppServices
 
 RESEND_DELAY_SEC = 30

@@ -10,9 +10,10 @@ from pydantic_core import to_json
 
 from dozemark.catalog.books import Book, BookSummary
 from dozemark.catalog.models import ArchiveCacheEntry
-from dozemark.catalog.providers.archive import INTERACTIVE_TIMEOUT_SEC, ArchiveClient
+from dozemark.catalog.providers.archive import ArchiveClient
 from dozemark.catalog.providers.archive_query import build_search_clauses, extract_words
-from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.providers.errors import ProviderError
+from dozemark.catalog.providers.throttling import ConcurrencyLimiter
 from dozemark.catalog.schemas import SearchParameters
 from dozemark.database import Database, upsert_rows
 from dozemark.single_flight import SingleFlight
@@ -20,6 +21,7 @@ from dozemark.single_flight import SingleFlight
 CACHE_FRESHNESS = timedelta(hours=12)
 CACHE_RETENTION = timedelta(days=7)
 MAX_CONCURRENT_REQUESTS = 4
+QUEUE_TIMEOUT_SEC = 5
 
 SUMMARY_LIST = TypeAdapter(list[BookSummary])
 OPTIONAL_BOOK = TypeAdapter[Book | None](Book | None)
@@ -34,7 +36,9 @@ class CachedArchive:
         self._database = database
         self._archive = archive
         self._refreshes = SingleFlight[bytes]()
-        self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        # Separate, so that a backlog of searches cannot delay a request for a book.
+        self._search_limiter = ConcurrencyLimiter(MAX_CONCURRENT_REQUESTS, QUEUE_TIMEOUT_SEC)
+        self._book_limiter = ConcurrencyLimiter(MAX_CONCURRENT_REQUESTS, QUEUE_TIMEOUT_SEC)
 
     async def search_books(
         self, parameters: SearchParameters, timeout_sec: float | None
@@ -43,15 +47,20 @@ class CachedArchive:
         if parameters.q and not extract_words(parameters.q):
             return []
         clauses = build_search_clauses(parameters)
-        value_json = await self._get_json(
-            ["search", *clauses], lambda: self._archive.search_books(clauses), timeout_sec
-        )
+
+        async def fetch_books() -> list[BookSummary]:
+            async with self._search_limiter:
+                return await self._archive.search_books(clauses)
+
+        value_json = await self._get_json(["search", *clauses], fetch_books, timeout_sec)
         return SUMMARY_LIST.validate_json(value_json)
 
     async def find_book(self, identifier: str) -> Book | None:
-        value_json = await self._get_json(
-            ["book", identifier], lambda: self._archive.fetch_book(identifier), timeout_sec=None
-        )
+        async def fetch_book() -> Book | None:
+            async with self._book_limiter:
+                return await self._archive.fetch_book(identifier)
+
+        value_json = await self._get_json(["book", identifier], fetch_book, timeout_sec=None)
         return OPTIONAL_BOOK.validate_json(value_json)
 
     async def aclose(self) -> None:
@@ -78,11 +87,9 @@ class CachedArchive:
 
     async def _refresh_entry(self, key_hash: str, fetch: Callable[[], Awaitable[object]]) -> bytes:
         try:
-            # The timeout includes the wait for a slot, which bounds the queue.
-            async with asyncio.timeout(INTERACTIVE_TIMEOUT_SEC), self._request_slots:
-                value_json = to_json(await fetch())
-        except (ProviderError, TimeoutError) as error:
-            logger.warning("Archive request failed: %r", error)
+            value_json = to_json(await fetch())
+        except ProviderError as error:
+            logger.warning("Archive request failed: %s", error)
             raise
         row = {"key_hash": key_hash, "value_json": value_json, "fetched_at": datetime.now(UTC)}
         async with self._database.begin() as session:

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from dozemark.catalog import repository
 from dozemark.catalog.archive_cache import CachedArchive
 from dozemark.catalog.books import Book, BookSummary
-from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.providers.errors import ProviderError
 from dozemark.catalog.schemas import MAX_PAGE, PAGE_SIZE, CatalogSource, Language, SearchParameters
 from dozemark.catalog.search.ranking import find_book_ids
 from dozemark.database import Database

@@ -5,6 +5,8 @@ from contextlib import aclosing
 import httpx
 
 from dozemark.catalog.providers.archive_urls import ARCHIVE_HOST
+from dozemark.catalog.providers.errors import ProviderError
+from dozemark.catalog.providers.http import guard_request
 
 MAX_DOWNLOAD_BYTES = 10 * 1024 * 1024
 MAX_REDIRECT_COUNT = 5
@@ -18,16 +20,18 @@ class UnusableCoverError(Exception):
 
 
 async def download_cover(client: httpx.AsyncClient, url: str) -> bytes:
-    """Return the body at `url`. A temporary failure raises `httpx.HTTPError`."""
+    """Return the body at `url`. A temporary failure raises `ProviderError`."""
     request = client.build_request(
         "GET", url, headers={"Accept-Encoding": "identity"}, timeout=DOWNLOAD_TIMEOUT_SEC
     )
-    for _ in range(MAX_REDIRECT_COUNT + 1):
-        _check_url(request.url)
-        async with aclosing(await client.send(request, stream=True)) as response:
-            if response.next_request is None:
-                return await _read_body(response)
-            request = response.next_request
+    async with guard_request(url, DOWNLOAD_TIMEOUT_SEC):
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            _check_url(request.url)
+            async with aclosing(await client.send(request, stream=True)) as response:
+                if response.next_request is None:
+                    _check_response(response)
+                    return await _read_body(response)
+                request = response.next_request
     raise UnusableCoverError(f"it redirects more than {MAX_REDIRECT_COUNT} times")
 
 
@@ -39,10 +43,16 @@ def _check_url(url: httpx.URL) -> None:
         raise UnusableCoverError("the item has no image")
 
 
-async def _read_body(response: httpx.Response) -> bytes:
-    if response.is_client_error and response.status_code != httpx.codes.TOO_MANY_REQUESTS:
+def _check_response(response: httpx.Response) -> None:
+    if response.is_client_error:
         raise UnusableCoverError(f"its source returned HTTP {response.status_code}")
-    response.raise_for_status()
+    if not response.is_success:
+        raise ProviderError(f"GET {response.url} returned HTTP {response.status_code}")
+    if response.headers.get("Content-Type", "").startswith("text/html"):
+        raise ProviderError(f"GET {response.url} returned an HTML outage page")
+
+
+async def _read_body(response: httpx.Response) -> bytes:
     body = bytearray()
     async for chunk in response.aiter_bytes():
         body += chunk

@@ -3,8 +3,8 @@ from hashlib import sha256
 from fastapi import APIRouter, Request, Response, status
 
 from dozemark.catalog.schemas import BookIdPath, CatalogSource
+from dozemark.client_id import ClientId
 from dozemark.errors import ErrorCode, describe_errors
-from dozemark.rate_limits import ClientId
 from dozemark.services import AppServices
 
 COVER_PATH = "/media/covers/{source}/{id}.jpg"

@@ -1,22 +1,24 @@
 import asyncio
 import logging
-from hashlib import sha256
-from pathlib import Path
 
-import aiofiles
-import aiofiles.os
 import httpx
 
+from dozemark.catalog.books import Book
+from dozemark.catalog.providers.archive_urls import build_thumbnail_url
+from dozemark.catalog.providers.errors import ProviderError
+from dozemark.catalog.providers.throttling import ConcurrencyLimiter
 from dozemark.catalog.schemas import CatalogSource
 from dozemark.catalog.service import ArchiveUnavailableError, CatalogService
 from dozemark.errors import ApiError, ErrorCode
-from dozemark.media.download import DOWNLOAD_TIMEOUT_SEC, UnusableCoverError, download_cover
+from dozemark.media.cache import NO_COVER, CoverCache
+from dozemark.media.download import UnusableCoverError, download_cover
 from dozemark.media.images import resize_cover
 from dozemark.rate_limits import RateLimit, RateLimiter
 from dozemark.settings import Settings
 from dozemark.single_flight import SingleFlight
 
 MAX_CONCURRENT_DOWNLOADS = 8
+QUEUE_TIMEOUT_SEC = 20
 
 logger = logging.getLogger(__name__)
 
@@ -29,52 +31,53 @@ class CoverService:
         catalog: CatalogService,
         rate_limiter: RateLimiter,
     ) -> None:
-        self._directory = settings.media_directory / "covers"
-        self._fetch_limit = RateLimit(
-            "cover fetches per client", settings.cover_fetches_per_client_per_hour
-        )
+        self._cache = CoverCache(settings.media_directory / "covers")
+        self._fetches_per_hour = settings.cover_fetches_per_client_per_hour
         self._client = client
         self._catalog = catalog
         self._rate_limiter = rate_limiter
-        self._fetches = SingleFlight[None]()
-        self._download_slots = asyncio.Semaphore(MAX_CONCURRENT_DOWNLOADS)
+        self._fetches = SingleFlight[bytes]()
+        self._download_limiter = ConcurrencyLimiter(MAX_CONCURRENT_DOWNLOADS, QUEUE_TIMEOUT_SEC)
 
     async def get_cover(self, source: CatalogSource, book_id: str, client_id: str) -> bytes:
-        """Return the stored JPEG, fetching it on first use."""
-        # Identifiers are case-sensitive and some file systems are not, so the name is a hash.
-        path = self._directory / source / f"{sha256(book_id.encode()).hexdigest()}.jpg"
-        if not await aiofiles.os.path.exists(path):
+        """Return the book's cover as a JPEG, fetching it on first use."""
+        key = f"{source}/{book_id}"
+        cover = await self._cache.read_cover(key)
+        if cover is None:
             # The route is public, so the requests that it causes at the Archive are limited.
-            await self._rate_limiter.count_request(self._fetch_limit, client_id)
-            await self._fetches.run(str(path), lambda: self._store_cover(source, book_id, path))
-        async with aiofiles.open(path, "rb") as file:
-            return await file.read()
+            await self._rate_limiter.count_request(
+                RateLimit("cover fetches per client", client_id, self._fetches_per_hour)
+            )
+            cover = await self._fetches.run(key, lambda: self._fill_cache(key, source, book_id))
+        if cover == NO_COVER:
+            raise ApiError(ErrorCode.NOT_FOUND, f"The book {key} has no usable cover.")
+        return cover
 
     async def aclose(self) -> None:
         await self._fetches.aclose()
 
-    async def _store_cover(self, source: CatalogSource, book_id: str, path: Path) -> None:
-        if await aiofiles.os.path.exists(path):
-            return
+    async def _fill_cache(self, key: str, source: CatalogSource, book_id: str) -> bytes:
+        # Another request may have filled the cache while this one was being counted.
+        cover = await self._cache.read_cover(key)
+        if cover is not None:
+            return cover
         book = await self._catalog.get_book(source, book_id)
         try:
-            async with asyncio.timeout(DOWNLOAD_TIMEOUT_SEC), self._download_slots:
-                original = await download_cover(self._client, book.cover_source_url)
-                image = await asyncio.to_thread(resize_cover, original)
-        except UnusableCoverError as error:
-            raise ApiError(
-                ErrorCode.NOT_FOUND, f"The cover of {source}/{book_id} is unusable: {error}."
-            ) from error
-        except (httpx.HTTPError, TimeoutError) as error:
-            logger.warning("GET %s failed with %s", book.cover_source_url, type(error).__name__)
+            async with self._download_limiter:
+                cover = await self._fetch_cover(book)
+        except ProviderError as error:
+            logger.warning("The cover of %s is unavailable: %s", key, error)
             raise ArchiveUnavailableError from error
-        await _write_file_atomically(path, image)
+        await self._cache.write_cover(key, cover)
+        return cover
 
-
-async def _write_file_atomically(path: Path, content: bytes) -> None:
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.tempfile.TemporaryDirectory(dir=path.parent) as temporary_directory:
-        temporary_path = Path(temporary_directory, path.name)
-        async with aiofiles.open(temporary_path, "wb") as file:
-            await file.write(content)
-        await aiofiles.os.replace(temporary_path, path)
+    async def _fetch_cover(self, book: Book) -> bytes:
+        """Return the book's artwork, else its Archive item's thumbnail, else `NO_COVER`."""
+        urls = dict.fromkeys([book.cover_source_url, build_thumbnail_url(book.archive_identifier)])
+        for url in urls:
+            try:
+                original = await download_cover(self._client, url)
+                return await asyncio.to_thread(resize_cover, original)
+            except UnusableCoverError as error:
+                logger.warning("The cover at %s is unusable: %s", url, error)
+        return NO_COVER

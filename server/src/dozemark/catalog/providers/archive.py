@@ -18,7 +18,8 @@ from dozemark.catalog.providers.archive_urls import (
     build_download_url,
     build_thumbnail_url,
 )
-from dozemark.catalog.providers.http import ProviderApi, ProviderError
+from dozemark.catalog.providers.errors import ProviderError
+from dozemark.catalog.providers.http import fetch_payload
 from dozemark.catalog.providers.text import (
     convert_html_to_line,
     convert_html_to_text,
@@ -41,7 +42,7 @@ class ArchiveClient:
     """Reads audio items of the allowed collections from the Internet Archive."""
 
     def __init__(self, client: httpx.AsyncClient, collections: list[str]) -> None:
-        self._api = ProviderApi(client, ARCHIVE_ORIGIN)
+        self._client = client
         self.collections = collections
 
     async def search_books(self, clauses: list[str]) -> list[BookSummary]:
@@ -61,8 +62,9 @@ class ArchiveClient:
 
     async def fetch_book(self, identifier: str) -> Book | None:
         """Return `None` for an item that is unknown, withdrawn, not allowed or not playable."""
-        item = await self._api.fetch_payload(
-            f"/metadata/{identifier}", {"extended_err": 1}, ItemPayload, INTERACTIVE_TIMEOUT_SEC
+        url = f"{ARCHIVE_ORIGIN}/metadata/{identifier}"
+        item = await fetch_payload(
+            self._client, url, {"extended_err": 1}, ItemPayload, INTERACTIVE_TIMEOUT_SEC
         )
         if item.error and item.errcode not in DELETED_ITEM_ERROR_CODES:
             raise ProviderError(f"Archive item {identifier} has error {item.errcode}: {item.error}")
@@ -82,8 +84,9 @@ class ArchiveClient:
         self, clauses: list[str], fields: list[str], row_count: int, timeout_sec: float
     ) -> list[ItemMetadata]:
         scope = [build_any_of_clause("collection", self.collections), "mediatype:audio"]
-        payload = await self._api.fetch_payload(
-            "/advancedsearch.php",
+        payload = await fetch_payload(
+            self._client,
+            f"{ARCHIVE_ORIGIN}/advancedsearch.php",
             {
                 "q": " AND ".join(scope + clauses),
                 "fl[]": fields,
@@ -97,8 +100,13 @@ class ArchiveClient:
         return payload.response.docs
 
 
+def _parse_runtime_sec(runtime: str) -> int | None:
+    if not UNAMBIGUOUS_RUNTIME.fullmatch(runtime):
+        return None
+    return parse_duration_sec(runtime.replace(".", ":"))
+
+
 def _convert_summary(metadata: ItemMetadata) -> BookSummary:
-    has_runtime = UNAMBIGUOUS_RUNTIME.fullmatch(metadata.runtime)
     return BookSummary(
         source=CatalogSource.ARCHIVE,
         id=metadata.identifier,
@@ -106,9 +114,7 @@ def _convert_summary(metadata: ItemMetadata) -> BookSummary:
         title=convert_html_to_line(metadata.title) or metadata.identifier,
         author=convert_html_to_line(", ".join(metadata.creator)),
         language=get_language_name(metadata.language) if metadata.language else None,
-        duration_sec=parse_duration_sec(metadata.runtime.replace(".", ":"))
-        if has_runtime
-        else None,
+        duration_sec=_parse_runtime_sec(metadata.runtime),
         cover_source_url=build_thumbnail_url(metadata.identifier),
     )
 

@@ -5,10 +5,14 @@ from datetime import datetime
 import httpx
 from pydantic import BaseModel, ValidationError, model_validator
 
-from dozemark.catalog.providers.http import ProviderApi, ProviderError
+from dozemark.catalog.providers.errors import ProviderError
+from dozemark.catalog.providers.http import QueryParameters, fetch_payload
 from dozemark.catalog.providers.librivox_records import BookRecord
 
+AUDIOBOOKS_URL = "https://librivox.org/api/feed/audiobooks"
 MAX_PAGE_SIZE = 500
+# A withdrawal between two requests shifts later records to lower offsets, which would skip one.
+PAGE_OVERLAP_COUNT = 10
 PAGE_TIMEOUT_SEC = 120
 NO_RESULTS_BODY = {"error": "Audiobooks could not be found"}
 
@@ -34,11 +38,11 @@ class LibriVoxClient:
     """Pages through the catalog. It never sends a user's text: unknown values cause HTTP 500."""
 
     def __init__(self, client: httpx.AsyncClient) -> None:
-        self._api = ProviderApi(client, "https://librivox.org")
+        self._client = client
 
     async def fetch_page(self, offset: int, released_since: datetime | None) -> RecordPage | None:
         """Return the valid records from `offset`, or `None` past the end of the catalog."""
-        parameters: dict[str, str | int | list[str]] = {
+        parameters: QueryParameters = {
             "format": "json",
             "extended": 1,
             "coverart": 1,
@@ -49,12 +53,13 @@ class LibriVoxClient:
         }
         if released_since:
             parameters["since"] = int(released_since.timestamp())
-        payload = await self._api.fetch_payload(
-            "/api/feed/audiobooks", parameters, BooksPayload, PAGE_TIMEOUT_SEC
+        payload = await fetch_payload(
+            self._client, AUDIOBOOKS_URL, parameters, BooksPayload, PAGE_TIMEOUT_SEC
         )
         if not payload.books:
             return None
-        return RecordPage(_validate_records(payload.books, offset), offset + len(payload.books))
+        next_offset = offset + min(len(payload.books), MAX_PAGE_SIZE - PAGE_OVERLAP_COUNT)
+        return RecordPage(_validate_records(payload.books, offset), next_offset)
 
 
 def _validate_records(books: list[object], offset: int) -> list[BookRecord]:

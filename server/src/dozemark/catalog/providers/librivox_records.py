@@ -21,8 +21,13 @@ MAX_BOOK_ID = 2**31 - 1
 # `listen_url` is a 64 kbit/s MP3.
 AUDIO_BYTES_PER_SEC = 8000
 
-# The API sends null and "" interchangeably, and some values have surrounding spaces.
-Text = Annotated[str, BeforeValidator(lambda value: str(value or "").strip())]
+
+def _normalize_text(value: object) -> str:
+    """Treat null as empty, and remove surrounding spaces and NUL, which PostgreSQL cannot store."""
+    return str(value or "").replace("\0", "").strip()
+
+
+Text = Annotated[str, BeforeValidator(_normalize_text)]
 
 
 class AuthorRecord(BaseModel):
@@ -65,7 +70,6 @@ def convert_record(record: BookRecord) -> Book | None:
     sections = _convert_sections(record.sections, identifier)
     if not sections:
         return None
-    cover = parse_item_url(record.coverart_jpg)
     return Book(
         source=CatalogSource.LIBRIVOX,
         id=str(record.id),
@@ -78,7 +82,7 @@ def convert_record(record: BookRecord) -> Book | None:
         language=record.language or None,
         # `totaltimesecs` is entered by hand, so the sections are more reliable.
         duration_sec=sum_durations(sections) or parse_duration_sec(record.totaltimesecs),
-        cover_source_url=build_download_url(*cover) if cover else build_thumbnail_url(identifier),
+        cover_source_url=_normalize_cover_url(record.coverart_jpg, identifier),
         description=convert_html_to_text(record.description),
         source_url=record.url_librivox.replace("http://", "https://", 1),
         sections=sections,
@@ -104,6 +108,14 @@ def _convert_sections(records: list[SectionRecord], identifier: str) -> list[Cat
             size_bytes=duration_sec * AUDIO_BYTES_PER_SEC if duration_sec else None,
         )
     return list(sections_by_url.values())
+
+
+def _normalize_cover_url(cover_url: str, book_identifier: str) -> str:
+    match parse_item_url(cover_url):
+        case (identifier, file_name) if file_name:
+            return build_download_url(identifier, file_name)
+        case _:
+            return build_thumbnail_url(book_identifier)
 
 
 def _normalize_audio_url(listen_url: str, book_identifier: str) -> str | None:

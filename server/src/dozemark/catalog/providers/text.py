@@ -11,9 +11,7 @@ SECONDS_DURATION = re.compile(r"\d{1,6}(\.\d+)?")
 
 def convert_html_to_text(html: str) -> str:
     """Return plain text that keeps line breaks, with one blank line between paragraphs."""
-    # PostgreSQL cannot store NUL.
-    text = _remove_markup(html).replace("\0", "")
-    lines = (" ".join(line.split()) for line in text.splitlines())
+    lines = (" ".join(line.split()) for line in _remove_markup(html).splitlines())
     return re.sub(r"\n{3,}", "\n\n", "\n".join(lines)).strip()
 
 

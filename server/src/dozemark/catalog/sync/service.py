@@ -16,7 +16,7 @@ from tenacity import (
 
 from dozemark.catalog.models import SyncRun
 from dozemark.catalog.providers.archive import ArchiveClient
-from dozemark.catalog.providers.http import ProviderError
+from dozemark.catalog.providers.errors import ProviderError
 from dozemark.catalog.providers.librivox import LibriVoxClient
 from dozemark.catalog.sync import storage
 from dozemark.catalog.sync.runs import is_sync_due, resume_or_start_run
@@ -94,15 +94,17 @@ class CatalogSync:
 
     async def _copy_download_counts(self) -> None:
         """The counts only order results, so a failure keeps the earlier ones until the next run."""
-        try:
-            for year in range(LIBRIVOX_FIRST_YEAR, datetime.now(UTC).year + 1):
-                counts = await self._send_request(
-                    partial(self._archive.fetch_download_counts, year)
-                )
+        for year in range(LIBRIVOX_FIRST_YEAR, datetime.now(UTC).year + 1):
+            fetch_counts = partial(self._archive.fetch_download_counts, year)
+            try:
+                counts = await self._send_request(fetch_counts)
+            except ProviderError as error:
+                logger.warning("Download counts for %d were not updated: %s", year, error)
+                if error.retry_after_sec:
+                    return
+            else:
                 async with self._database.begin() as session:
                     await storage.store_download_counts(session, counts)
-        except ProviderError as error:
-            logger.warning("Download counts were not updated: %s", error)
 
     async def _send_request(self, request: Callable[[], Awaitable[Result]]) -> Result:
         """Wait for the request interval, then call `request` with retries."""
