@@ -11,6 +11,15 @@ from dozemark.settings import Settings
 
 CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
+KEEPALIVE_INTERVAL_SEC = 10
+TCP_TIMEOUT_MS = 30_000
+# With the system's TCP defaults, a server that vanishes in a failover is noticed after 15 minutes.
+LIBPQ_PARAMETERS = {
+    "connect_timeout": CONNECT_TIMEOUT_SEC,
+    "keepalives_idle": KEEPALIVE_INTERVAL_SEC,
+    "keepalives_interval": KEEPALIVE_INTERVAL_SEC,
+    "tcp_user_timeout": TCP_TIMEOUT_MS,
+}
 
 DATABASE_UNAVAILABLE_ERRORS = (
     exc.OperationalError,
@@ -62,25 +71,25 @@ class Database:
     """
 
     def __init__(self, settings: Settings) -> None:
-        self._url = settings.database_url
         self._engine = create_async_engine(
-            build_sqlalchemy_url(self._url),
+            build_sqlalchemy_url(settings.database_url),
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SEC,
             pool_pre_ping=True,
             hide_parameters=True,
             # The best search plan depends on the words, so statements are never prepared.
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "prepare_threshold": None},
+            connect_args={**LIBPQ_PARAMETERS, "prepare_threshold": None},
         )
         self.begin = async_sessionmaker(self._engine, expire_on_commit=False).begin
         self.read = async_sessionmaker(self._engine.execution_options(isolation_level="AUTOCOMMIT"))
 
     async def connect_unpooled(self) -> psycopg.AsyncConnection:
         """Open a connection for state that must end with it: `LISTEN` and advisory locks."""
-        return await psycopg.AsyncConnection.connect(
-            self._url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC, keepalives_idle=60
-        )
+        # libpq's own URL parser is stricter than the pool's, and its errors quote the password.
+        _, url_parameters = self._engine.dialect.create_connect_args(self._engine.url)
+        parameters: dict[str, Any] = {**url_parameters, **LIBPQ_PARAMETERS}
+        return await psycopg.AsyncConnection.connect(autocommit=True, **parameters)
 
     async def aclose(self) -> None:
         await self._engine.dispose()

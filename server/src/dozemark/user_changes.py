@@ -14,6 +14,7 @@ from dozemark.database import Database
 
 CHANNEL = "user_changes"
 RECONNECT_DELAY_SEC = 1
+RELOAD_INTERVAL_SEC = 0.005
 
 logger = logging.getLogger(__name__)
 
@@ -58,13 +59,18 @@ class UserChangeListener:
                 async with await self._database.connect_unpooled() as connection:
                     await connection.execute(f"LISTEN {CHANNEL}")
                     # Notifications sent while disconnected are lost, so all subscribers reload.
-                    for user_id in self._events_by_user:
-                        self._set_events(user_id)
+                    await self._set_all_events()
                     async for notification in connection.notifies():
                         self._set_events(notification.payload)
             except psycopg.Error as error:
                 logger.warning("LISTEN connection failed, reconnecting: %s", error)
                 await asyncio.sleep(RECONNECT_DELAY_SEC)
+
+    async def _set_all_events(self) -> None:
+        """Set one user's events at a time, so that the reloads do not exhaust the pool."""
+        for user_id in list(self._events_by_user):
+            self._set_events(user_id)
+            await asyncio.sleep(RELOAD_INTERVAL_SEC)
 
     def _set_events(self, user_id: str) -> None:
         for event in self._events_by_user.get(user_id, ()):

@@ -1,0 +1,43 @@
+import psycopg
+import pytest
+from sqlalchemy import text
+
+from dozemark.database import Database
+from tests.support.helpers import EMAIL, get_error
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/health"),
+        ("POST", "/auth/code"),
+        ("GET", "/discover/search"),
+        ("GET", "/entitlement"),
+        ("GET", "/media/covers/librivox/1.jpg"),
+    ],
+)
+async def test_database_outage_is_reported(create_client, token, closed_port, method, path):
+    client = await create_client(
+        token=token, database_url=f"postgresql://127.0.0.1:{closed_port}/dozemark"
+    )
+    response = await client.request(method, path, json={"email": EMAIL})
+    assert get_error(response) == (503, "database_unavailable")
+
+
+async def test_dropped_database_connections_are_replaced(client, services):
+    await client.get("/health")
+    async with services.database.read() as session:
+        await session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
+            )
+        )
+    assert (await client.get("/health")).json() == {"status": "ok"}
+
+
+async def test_connection_error_does_not_quote_the_password(settings, closed_port):
+    settings.database_url = f"postgresql://app:100%secret@127.0.0.1:{closed_port}/dozemark"
+    with pytest.raises(psycopg.Error) as raised:
+        await Database(settings).connect_unpooled()
+    assert "secret" not in str(raised.value)
