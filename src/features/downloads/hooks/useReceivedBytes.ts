@@ -1,0 +1,15 @@
+import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
+
+import { bookDownloadsAtom } from "../atoms/downloadAtoms";
+
+/** Changes every second during a transfer, so only the component that shows it should call this. */
+export function useReceivedBytes(bookId: string): number {
+  return useAtomValue(
+    useMemo(
+      () =>
+        atom((get) => get(bookDownloadsAtom).get(bookId)?.receivedBytes ?? 0),
+      [bookId],
+    ),
+  );
+}
