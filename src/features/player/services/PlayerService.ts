@@ -20,14 +20,26 @@ export interface PlaybackState {
   stopReason: StopReason | null;
 }
 
-export type FadeReason = Extract<PauseReason, "autoSleep" | "timer">;
+/** A "nightTimeout" fade stops with the reason "timer". */
+export type FadeReason = "autoSleep" | "timer" | "nightTimeout";
+
+/** A command that the player does not execute, but that shows that the listener is awake. */
+type ReportedCommandType = "timer" | "bookmark";
 
 /** Listeners run synchronously. Except for `command`, the getters already return the new state. */
 export interface PlayerEvents {
   /** The listener issued a command. Emitted before it takes effect, also when it changes nothing. */
   command: {
-    type: "play" | "pause" | "skip" | "seek" | "speed" | "volume";
-    origin: CommandOrigin;
+    type:
+      | "play"
+      | "pause"
+      | "skip"
+      | "seek"
+      | "speed"
+      | "volume"
+      | ReportedCommandType;
+    /** Null for a reported command. */
+    origin: CommandOrigin | null;
   };
   /** `origin` is null when playback resumes by itself, after a call or a download. */
   started: { origin: CommandOrigin | null };
@@ -70,16 +82,26 @@ export interface PlayerService extends EventSource<PlayerEvents> {
 
   /** Does nothing while playing, or when the book is finished. */
   startPlayback(origin?: CommandOrigin): Promise<void>;
+  /**
+   * For a Play that has to wait for other work. Returns the function that issues it, which does
+   * nothing if a Pause or a route loss came in between.
+   */
+  deferPlayback(origin?: CommandOrigin): () => Promise<void>;
   /** Silences the audio at once. Does nothing while paused. */
   pausePlayback(origin?: CommandOrigin): Promise<void>;
   skipBySeconds(offsetSec: number, origin?: CommandOrigin): Promise<void>;
-  /** A jump longer than the skip length enters the position history and offers Undo in a toast. */
+  /**
+   * A jump longer than the skip length enters the position history and offers Undo in a toast.
+   * Any move to the end of the book finishes it, also while paused.
+   */
   seekToPosition(positionSec: number, origin?: CommandOrigin): Promise<void>;
   /** Loads `bookId` and seeks without a history entry or a toast, as an Undo needs. */
   restorePosition(bookId: string, positionSec: number): Promise<void>;
   /** Stores the speed with the loaded book. */
   setSpeed(speed: number): Promise<void>;
   setVolume(volumeDb: number, origin?: CommandOrigin): Promise<void>;
+  /** Emits `command`, and changes nothing. */
+  reportCommand(type: ReportedCommandType): void;
 
   /**
    * Fades to silence over `durationSec` of clock time, then stops with `reason`. Each reason has its own

@@ -1,39 +1,21 @@
-import { findChapterAt } from "../../../core/chapters";
 import { findBookWithChapters } from "../../../core/database/repositories/bookRepository";
 import { findProgress } from "../../../core/database/repositories/progressRepository";
 import type { EventEmitter } from "../../../core/eventEmitter";
 import type { ServiceContext } from "../../../core/ServiceContext";
-import { MS_PER_MINUTE } from "../../../core/time/constants";
 import { loadedBookAtom } from "../atoms/playerAtoms";
 import type { PlaybackController } from "./playbackController";
 import type { PlayerEvents, PlayerService } from "./PlayerService";
-
-/** After a longer silence the listener may be asleep, so a late download does not resume playback. */
-const DOWNLOAD_WAIT_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 type BookLoader = Pick<PlayerService, "loadBook" | "reloadBook" | "unloadBook">;
 
 export function createBookLoader(
   { database, store, platform }: ServiceContext,
   controller: PlaybackController,
-  { addListener, emitEvent }: EventEmitter<PlayerEvents>,
+  { emitEvent }: EventEmitter<PlayerEvents>,
 ): BookLoader {
   const { transport } = controller;
   const isLoaded = (bookId: string): boolean =>
     store.get(loadedBookAtom)?.book.id === bookId;
-  let stoppedAtMs = 0;
-
-  addListener("stopped", () => {
-    stoppedAtMs = platform.clock.getTimeMs();
-  });
-
-  async function resumeAfterDownload(): Promise<void> {
-    if (platform.clock.getTimeMs() - stoppedAtMs > DOWNLOAD_WAIT_TIMEOUT_MS) {
-      controller.stopPlayback("user");
-    } else {
-      await controller.startPlayback(null);
-    }
-  }
 
   return {
     async loadBook(bookId) {
@@ -72,17 +54,6 @@ export function createBookLoader(
       store.set(loadedBookAtom, loadedBook);
       transport.remapTimeline(previousChapters);
       emitEvent("bookChanged");
-
-      const { isAvailable } = findChapterAt(
-        loadedBook.chapters,
-        transport.getPositionSec(),
-      );
-      if (
-        isAvailable &&
-        controller.getState().stopReason === "waitingForDownload"
-      ) {
-        await resumeAfterDownload();
-      }
     },
 
     async unloadBook(bookId) {

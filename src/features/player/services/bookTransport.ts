@@ -13,6 +13,8 @@ const EARLY_END_TOLERANCE_SEC = 5;
 /** The span of the book that one file holds. */
 interface FileSpan {
   filePath: string;
+  /** Any one of the file's chapters. Unlike a position, it survives a change of the timeline. */
+  chapterIndex: number;
   startSec: number;
   endSec: number;
 }
@@ -22,7 +24,8 @@ interface TransportCallbacks {
   onAdvance(): void;
   /** The position is at the start of the next file, or at the end of the book. */
   onFileEnd(): void;
-  onFailure(error: unknown): void;
+  onFileFailure(error: unknown): void;
+  onOutputFailure(error: unknown): void;
 }
 
 /** Presents the files of a book as one timeline. */
@@ -38,16 +41,14 @@ export interface BookTransport {
   closeFile(): void;
 }
 
-function findFileSpan(chapters: Chapter[], positionSec: number): FileSpan {
-  const { index, filePath, startSec, fileStartSec } = findChapterAt(
-    chapters,
-    positionSec,
-  );
+function findFileSpan(chapters: Chapter[], chapterIndex: number): FileSpan {
+  const { filePath, startSec, fileStartSec } = chapters[chapterIndex];
   const nextFileChapter = chapters
-    .slice(index)
+    .slice(chapterIndex)
     .find((chapter) => chapter.filePath !== filePath);
   return {
     filePath,
+    chapterIndex,
     startSec: startSec - fileStartSec,
     endSec: nextFileChapter?.startSec ?? getBookEndSec(chapters),
   };
@@ -82,17 +83,21 @@ export function createBookTransport(
       engine.seekToPosition(positionSec - span.startSec);
       needsSeek = false;
     }
-    await engine.startPlayback();
+    await engine.startPlayback().catch((error: unknown) => {
+      if (activeSpan === span) {
+        callbacks.onOutputFailure(error);
+      }
+    });
   }
 
-  function handleFailure(span: FileSpan | null, error: unknown): void {
+  function handleFileFailure(span: FileSpan | null, error: unknown): void {
     openFilePath = null;
     if (span && span === activeSpan) {
-      callbacks.onFailure(error);
+      callbacks.onFileFailure(error);
     }
   }
 
-  engine.addListener("failed", (error) => handleFailure(activeSpan, error));
+  engine.addListener("failed", (error) => handleFileFailure(activeSpan, error));
 
   engine.addListener("positionChanged", ({ filePositionSec }) => {
     if (activeSpan && !needsSeek) {
@@ -112,7 +117,7 @@ export function createBookTransport(
     const missingSec =
       activeSpan.endSec - activeSpan.startSec - filePositionSec;
     if (missingSec > EARLY_END_TOLERANCE_SEC) {
-      callbacks.onFailure(
+      callbacks.onFileFailure(
         new RangeError(`File ended ${missingSec} s before its stored duration`),
       );
     } else {
@@ -135,18 +140,19 @@ export function createBookTransport(
       if (activeSpan) {
         Object.assign(
           activeSpan,
-          findFileSpan(
-            chapters,
-            remapPosition(activeSpan.startSec, previousChapters, chapters),
-          ),
+          findFileSpan(chapters, activeSpan.chapterIndex),
         );
       }
     },
     startRendering() {
-      const span = findFileSpan(callbacks.getChapters(), positionSec);
+      const chapters = callbacks.getChapters();
+      const { index } = findChapterAt(chapters, positionSec);
+      const span = findFileSpan(chapters, index);
       activeSpan = span;
       return enqueueTask(() =>
-        renderSpan(span).catch((error: unknown) => handleFailure(span, error)),
+        renderSpan(span).catch((error: unknown) =>
+          handleFileFailure(span, error),
+        ),
       );
     },
     closeFile() {

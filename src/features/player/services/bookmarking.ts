@@ -8,12 +8,14 @@ import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { Bookmark } from "../../../models/Bookmark";
+import { playerServiceAtom } from "../atoms/playerAtoms";
 
 export async function addBookmark(
-  { database, platform, queryClient }: ServiceContext,
+  { database, platform, queryClient, store }: ServiceContext,
   bookId: string,
   positionSec: number,
 ): Promise<Bookmark> {
+  store.get(playerServiceAtom).reportCommand("bookmark");
   const bookmark = {
     id: generateUuid(),
     bookId,

@@ -1,10 +1,15 @@
 import type { AudioRoute } from "../../../core/platform/AudioSession";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "../../../core/time/constants";
 import { audioRouteAtom } from "../atoms/playerAtoms";
 import type { PlaybackController } from "./playbackController";
 
 /** Bluetooth needs a moment to leave its call profile. */
 const ROUTE_RETURN_TIMEOUT_MS = 5000;
+/** One call may be reported twice. A later report is another interruption, because iOS can omit an end. */
+const REPEATED_REPORT_WINDOW_MS = 5 * MS_PER_MINUTE;
+/** After a longer interruption the listener may be asleep, so playback does not resume. */
+const INTERRUPTION_TIMEOUT_MS = 2 * MS_PER_HOUR;
 
 function isSameRoute(left: AudioRoute, right: AudioRoute): boolean {
   // The phone's earpiece and speaker have different names.
@@ -21,10 +26,13 @@ export function startInterruptionHandling(
 ): void {
   const { audioSession, clock } = platform;
   let savedRoute = audioSession.getCurrentRoute();
+  let interruptedAtMs = 0;
   let resumeDeadlineMs: number | null = null;
 
   const isInterrupted = (): boolean =>
     controller.getState().stopReason === "interruption";
+  const getInterruptionDurationMs = (): number =>
+    clock.getTimeMs() - interruptedAtMs;
 
   function resumeIfRouteReturned(): void {
     if (resumeDeadlineMs === null || !isInterrupted()) {
@@ -41,13 +49,23 @@ export function startInterruptionHandling(
 
   audioSession.addListener("interruptionBegan", () => {
     resumeDeadlineMs = null;
-    if (!isInterrupted()) {
+    const isRepeatedReport =
+      isInterrupted() &&
+      getInterruptionDurationMs() <= REPEATED_REPORT_WINDOW_MS;
+    if (controller.getState().isPlaying) {
       savedRoute = store.get(audioRouteAtom);
+      interruptedAtMs = clock.getTimeMs();
       controller.stopPlayback("interruption");
+    } else if (!isRepeatedReport) {
+      // Cancels the resume after a download or an earlier interruption.
+      controller.stopPlayback("user");
     }
   });
   audioSession.addListener("interruptionEnded", ({ shouldResume }) => {
-    if (shouldResume) {
+    if (
+      shouldResume &&
+      getInterruptionDurationMs() <= INTERRUPTION_TIMEOUT_MS
+    ) {
       resumeDeadlineMs = clock.getTimeMs() + ROUTE_RETURN_TIMEOUT_MS;
       resumeIfRouteReturned();
     } else if (isInterrupted()) {

@@ -1,12 +1,11 @@
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { showToast } from "../../../atoms/toastAtoms";
-import { remapPosition } from "../../../core/chapters";
-import { listChapters } from "../../../core/database/repositories/chapterRepository";
 import { i18n } from "../../../core/i18n";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { formatDuration } from "../../../core/time/formatting";
 import type { PlayerService } from "./PlayerService";
 import { recordPosition } from "./positionHistory";
+import { findUndoPositionSec } from "./undoPosition";
 
 /** Call before a seek. If it is longer than a skip, its origin enters the history and a toast offers Undo. */
 export function offerJumpUndo(
@@ -20,16 +19,17 @@ export function offerJumpUndo(
   if (!loadedBook || distanceSec <= context.store.get(settingsAtom).skipSec) {
     return;
   }
-  const { book, chapters } = loadedBook;
 
-  async function undoJump(): Promise<void> {
-    // A download may have shifted the timeline since the jump.
-    const currentChapters = await listChapters(context.database, book.id);
-    await player.restorePosition(
-      book.id,
-      remapPosition(originSec, chapters, currentChapters),
+  const undoJump = async (): Promise<void> => {
+    const positionSec = await findUndoPositionSec(
+      context.database,
+      loadedBook,
+      originSec,
     );
-  }
+    if (positionSec !== null) {
+      await player.restorePosition(loadedBook.book.id, positionSec);
+    }
+  };
 
   recordPosition(context, player, "jumpOrigin");
   showToast(context, {

@@ -13,6 +13,7 @@ import type {
   StopReason,
 } from "./PlayerService";
 import { getSmartRewindPositionSec } from "./smartRewind";
+import { isTemporaryStop } from "./stopReasons";
 
 /** A fade runs on the clock, so it may end just before the audio reaches the stop position. */
 const STOP_POSITION_TOLERANCE_SEC = 3;
@@ -28,10 +29,6 @@ export interface PlaybackController {
   /** Sets the state of a newly loaded book. */
   resetPlayback(positionSec: number, isFinished: boolean): void;
   setStopPosition(positionSec: number | null): void;
-}
-
-function isResumePending({ stopReason }: PlaybackState): boolean {
-  return stopReason === "interruption" || stopReason === "waitingForDownload";
 }
 
 export function createPlaybackController(
@@ -54,7 +51,8 @@ export function createPlaybackController(
       handleAdvance();
       void renderAudio();
     },
-    onFailure(error) {
+    onOutputFailure: handleOutputFailure,
+    onFileFailure(error) {
       logger.logError("playback.fileFailed", error);
       stopPlayback("fileError");
     },
@@ -78,19 +76,20 @@ export function createPlaybackController(
     }
   }
 
+  function handleOutputFailure(error: unknown): void {
+    logger.logError("playback.activationFailed", error);
+    // A call that began meanwhile has already stopped playback, and still resumes it.
+    if (getState().isPlaying) {
+      stopPlayback("outputUnavailable");
+    }
+  }
+
   /** Brings the audio in line with the position, while the state is playing. */
   async function renderAudio(): Promise<void> {
     if (!getState().isPlaying) {
       return;
     }
-    try {
-      await audioSession.activateSession();
-    } catch (error) {
-      logger.logError("playback.activationFailed", error);
-      if (getState().isPlaying) {
-        stopPlayback("outputUnavailable");
-      }
-    }
+    await audioSession.activateSession().catch(handleOutputFailure);
     if (!getState().isPlaying) {
       return;
     }
@@ -105,22 +104,27 @@ export function createPlaybackController(
     }
   }
 
+  function applySmartRewind(): void {
+    if (pausedAtMs === null || !store.get(settingsAtom).smartRewind) {
+      return;
+    }
+    const positionSec = transport.getPositionSec();
+    const targetSec = getSmartRewindPositionSec(
+      getChapters(),
+      positionSec,
+      clock.getTimeMs() - pausedAtMs,
+    );
+    if (targetSec < positionSec) {
+      transport.moveToPosition(targetSec);
+    }
+  }
+
   async function startPlayback(origin: CommandOrigin | null): Promise<void> {
     const { isPlaying, stopReason } = getState();
     if (isPlaying || stopReason === "finished" || getChapters().length === 0) {
       return;
     }
-    if (pausedAtMs !== null && store.get(settingsAtom).smartRewind) {
-      const positionSec = transport.getPositionSec();
-      const targetSec = getSmartRewindPositionSec(
-        getChapters(),
-        positionSec,
-        clock.getTimeMs() - pausedAtMs,
-      );
-      if (targetSec < positionSec) {
-        transport.moveToPosition(targetSec);
-      }
-    }
+    applySmartRewind();
     store.set(playbackStateAtom, { isPlaying: true, stopReason: null });
     emitEvent("started", { origin });
     await renderAudio();
@@ -146,16 +150,14 @@ export function createPlaybackController(
       requestedReason === "timer" && isAtBookEnd()
         ? "finished"
         : requestedReason;
-    if (getState().isPlaying) {
+    const { isPlaying, stopReason } = getState();
+    if (isPlaying) {
       transport.stopRendering();
       pausedAtMs =
         reason === "user" || reason === "interruption"
           ? clock.getTimeMs()
           : null;
-    } else if (
-      !isResumePending(getState()) ||
-      getState().stopReason === reason
-    ) {
+    } else if (!isTemporaryStop(stopReason) || stopReason === reason) {
       return;
     }
     setStopReason(reason);
@@ -169,17 +171,19 @@ export function createPlaybackController(
       0,
       getBookEndSec(getChapters()),
     );
-    const { stopReason } = getState();
+    const { isPlaying, stopReason } = getState();
     transport.moveToPosition(toPositionSec);
     pausedAtMs = null;
     stopPositionSec = null;
-    if (stopReason === "finished" || stopReason === "fileError") {
+    if (!isPlaying && isAtBookEnd()) {
+      // Cancels a pending resume.
+      stopPlayback("finished");
+      setStopReason("finished");
+    } else if (stopReason === "finished" || stopReason === "fileError") {
       setStopReason(null);
     }
     emitEvent("seeked", { fromPositionSec, toPositionSec });
-    await (stopReason === "waitingForDownload"
-      ? startPlayback(null)
-      : renderAudio());
+    await renderAudio();
   }
 
   return {

@@ -75,9 +75,15 @@ export function startProgressSaving(
     invalidateScope(queryClient, "books");
   }
 
-  /** The output stops only after the save, because iOS suspends a process that is silent. */
+  /** Statements run in order, so this one completes after every write that is already queued. */
+  async function waitForQueuedWrites(): Promise<void> {
+    await database.executeSql("SELECT 1");
+  }
+
+  /** The output stops only after each service has saved the stop, because iOS suspends a process that is silent. */
   async function saveAndSuspendOutput(): Promise<void> {
     await publishProgress();
+    await waitForQueuedWrites();
     if (!player.getPlaybackState().isPlaying) {
       await audioEngine.suspendOutput();
     }

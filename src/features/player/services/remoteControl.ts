@@ -2,6 +2,7 @@ import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../core/chapters";
 import type { RemoteCommand } from "../../../core/platform/AudioSession";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { audioRouteAtom } from "../atoms/playerAtoms";
 import type { PlayerService } from "./PlayerService";
 
 /** Some speakers and cars send Play as they connect. */
@@ -15,8 +16,19 @@ export function startRemoteControl(
   const { audioSession, clock } = platform;
   let connectedAtMs = -Infinity;
 
+  function isConnectionRecent(): boolean {
+    // A Play that wakes the process can arrive before `routeChanged`.
+    const isUnreported =
+      audioSession.getCurrentRoute().type !== "phone" &&
+      store.get(audioRouteAtom).type === "phone";
+    return (
+      isUnreported ||
+      Math.abs(clock.getTimeMs() - connectedAtMs) < PLAY_SUPPRESSION_MS
+    );
+  }
+
   async function startRemotePlayback(): Promise<void> {
-    if (Math.abs(clock.getTimeMs() - connectedAtMs) >= PLAY_SUPPRESSION_MS) {
+    if (!isConnectionRecent()) {
       await player.startPlayback("remote");
     }
   }

@@ -3,8 +3,6 @@ import { findLatestProgress } from "../../../core/database/repositories/progress
 import { createEventEmitter } from "../../../core/eventEmitter";
 import { clampNumber } from "../../../core/math";
 import type { ServiceContext } from "../../../core/ServiceContext";
-import { createTaskQueue } from "../../../core/taskQueue";
-import type { BookWithChapters } from "../../../models/Book";
 import { MIN_VOLUME_DB } from "../../../models/Settings";
 import {
   loadedBookAtom,
@@ -12,15 +10,12 @@ import {
   speedAtom,
 } from "../atoms/playerAtoms";
 import { createBookLoader } from "./bookLoader";
+import { createCommandQueue } from "./commandQueue";
+import { startDownloadWaiting } from "./downloadWaiting";
 import { startInterruptionHandling } from "./interruptionHandling";
 import { offerJumpUndo } from "./jumpUndo";
 import { createPlaybackController } from "./playbackController";
-import type {
-  CommandOrigin,
-  PlayerEvents,
-  PlayerService,
-  StopReason,
-} from "./PlayerService";
+import type { PlayerEvents, PlayerService } from "./PlayerService";
 import { startSessionRecording } from "./positionHistory";
 import { startPositionPublishing } from "./positionPublishing";
 import { startProgressSaving } from "./progressSaving";
@@ -39,46 +34,15 @@ export async function startPlayerService(
   const loader = createBookLoader(context, controller, emitter);
   const volume = createVolumeController(context, controller, emitter);
   const speed = createSpeedController(context, emitter);
-  const { enqueueTask } = createTaskQueue();
+  const downloadWaiting = startDownloadWaiting(context, controller, emitter);
+  const queue = createCommandQueue(context, controller, emitter);
+  const { cancelPlayback, enqueueBookCommand, enqueuePlay, enqueueTask } =
+    queue;
   const { emitEvent } = emitter;
-  let cancellationCount = 0;
 
-  /** Stops at once, and cancels each Play that is still in the queue. */
-  function cancelPlayback(reason: StopReason): void {
-    cancellationCount += 1;
-    controller.stopPlayback(reason);
-  }
-
-  function enqueuePlay(
-    origin: CommandOrigin,
-    prepareBook?: () => Promise<void>,
-  ): Promise<void> {
-    const expectedCancellationCount = cancellationCount;
-    emitEvent("command", { type: "play", origin });
-    return enqueueTask(async () => {
-      await prepareBook?.();
-      if (cancellationCount === expectedCancellationCount) {
-        await controller.startPlayback(origin);
-      }
-    });
-  }
-
-  function enqueueBookCommand(
-    command: PlayerEvents["command"],
-    executeCommand: (loadedBook: BookWithChapters) => Promise<void>,
-  ): Promise<void> {
-    emitEvent("command", command);
-    return enqueueTask(async () => {
-      const loadedBook = player.getLoadedBook();
-      if (loadedBook) {
-        await executeCommand(loadedBook);
-      }
-    });
-  }
-
-  function jumpToPosition(positionSec: number): Promise<void> {
-    offerJumpUndo(context, player, positionSec);
-    return controller.seekToPosition(positionSec);
+  async function moveToPosition(positionSec: number): Promise<void> {
+    await controller.seekToPosition(positionSec);
+    await downloadWaiting.resumeIfAvailable();
   }
 
   const player: PlayerService = {
@@ -91,15 +55,23 @@ export async function startPlayerService(
     cancelFade: volume.cancelFade,
     setStopPosition: controller.setStopPosition,
     loadBook: (bookId) => enqueueTask(() => loader.loadBook(bookId)),
-    reloadBook: (bookId) => enqueueTask(() => loader.reloadBook(bookId)),
     unloadBook: (bookId) => enqueueTask(() => loader.unloadBook(bookId)),
     startPlayback: (origin = "screen") => enqueuePlay(origin),
+    deferPlayback: queue.deferPlayback,
+    reportCommand: (type) => emitEvent("command", { type, origin: null }),
+
+    reloadBook: (bookId) =>
+      enqueueTask(async () => {
+        await loader.reloadBook(bookId);
+        await downloadWaiting.resumeIfAvailable();
+      }),
 
     playBook: (bookId, positionSec) =>
       enqueuePlay("screen", async () => {
         await loader.loadBook(bookId);
         if (positionSec !== undefined) {
-          await jumpToPosition(positionSec);
+          offerJumpUndo(context, player, positionSec);
+          await controller.seekToPosition(positionSec);
         }
       }),
 
@@ -110,19 +82,20 @@ export async function startPlayerService(
 
     skipBySeconds: (offsetSec, origin = "screen") =>
       enqueueBookCommand({ type: "skip", origin }, () =>
-        controller.seekToPosition(player.getPositionSec() + offsetSec),
+        moveToPosition(player.getPositionSec() + offsetSec),
       ),
 
     seekToPosition: (positionSec, origin = "screen") =>
-      enqueueBookCommand({ type: "seek", origin }, () =>
-        jumpToPosition(positionSec),
-      ),
+      enqueueBookCommand({ type: "seek", origin }, () => {
+        offerJumpUndo(context, player, positionSec);
+        return moveToPosition(positionSec);
+      }),
 
     restorePosition(bookId, positionSec) {
       emitEvent("command", { type: "seek", origin: "screen" });
       return enqueueTask(async () => {
         await loader.loadBook(bookId);
-        await controller.seekToPosition(positionSec);
+        await moveToPosition(positionSec);
       });
     },
 

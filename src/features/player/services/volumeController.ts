@@ -1,6 +1,7 @@
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { EventSource } from "../../../core/eventEmitter";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { addRollbackListener } from "../../../core/time/clockRollback";
 import { MS_PER_SECOND } from "../../../core/time/constants";
 import type { PlaybackController } from "./playbackController";
 import type { FadeReason, PlayerEvents, PlayerService } from "./PlayerService";
@@ -58,10 +59,17 @@ export function createVolumeController(
   function stopIfFadeEnded(): void {
     const fade = findEarliestFade();
     if (fade && getRemainingMs(fade) === 0) {
-      controller.stopPlayback(fade.reason);
+      controller.stopPlayback(
+        fade.reason === "nightTimeout" ? "timer" : fade.reason,
+      );
     }
   }
 
+  addRollbackListener(clock, (rollbackMs) => {
+    for (const fade of fades.values()) {
+      fade.endsAtMs -= rollbackMs;
+    }
+  });
   clock.addListener("tick", stopIfFadeEnded);
   addListener("positionChanged", stopIfFadeEnded);
   addListener("stopped", () => fades.clear());

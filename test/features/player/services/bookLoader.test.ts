@@ -1,8 +1,10 @@
+import { suspendProcess } from "../../../support/deviceEvents";
 import {
   addBook,
   advanceMinutes,
   advanceSeconds,
   launchPlayingApp,
+  performAction,
 } from "../../../support/testApp";
 
 async function launchWaitingApp() {
@@ -83,4 +85,26 @@ test("loading an unknown book leaves the current one playing", async () => {
     "No book has the id unknown",
   );
   expect(platform.audioEngine.isPlaying()).toBe(true);
+});
+
+test("a skip back from the awaited chapter continues playback", async () => {
+  const app = await launchWaitingApp();
+  await app.player.skipBySeconds(-15);
+  expect(app.platform.audioEngine.isPlaying()).toBe(true);
+});
+
+test("a seek hours after the wait began does not start playback", async () => {
+  const app = await launchWaitingApp();
+  suspendProcess(app, 8);
+  await app.player.restorePosition(app.book.id, 5);
+  expect(app.platform.audioEngine.isPlaying()).toBe(false);
+});
+
+test("the end of an alarm does not start a book that was waiting for a chapter", async () => {
+  const app = await launchWaitingApp();
+  suspendProcess(app, 8);
+  app.platform.audioSession.beginCall();
+  await completeDownload(app);
+  await performAction(() => app.platform.audioSession.endCall());
+  expect(app.platform.audioEngine.isPlaying()).toBe(false);
 });

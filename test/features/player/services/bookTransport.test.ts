@@ -1,6 +1,9 @@
 import {
+  addBook,
   advanceSeconds,
+  launchApp,
   launchPlayingApp,
+  performAction,
   relaunchApp,
 } from "../../../support/testApp";
 
@@ -74,4 +77,45 @@ test("starting again clears the finished mark", async () => {
   await advanceSeconds(app, 1);
   const { player } = await relaunchApp(app);
   expect(player.getLoadedBook().book.finishedAt).toBeNull();
+});
+
+test("a skip past the end while paused marks the book finished", async () => {
+  const app = await launchPlayingApp({ ...SHORT_BOOK, positionSec: 30 });
+  await app.player.pausePlayback();
+  await performAction(() => app.player.skipBySeconds(30));
+  const { player } = await relaunchApp(app);
+  expect(player.getPlaybackState().stopReason).toBe("finished");
+});
+
+test("a skip forward in a finished book keeps it finished", async () => {
+  const app = await launchPlayingApp(SHORT_BOOK);
+  await advanceSeconds(app, 41);
+  await app.player.skipBySeconds(30, "remote");
+  expect(app.player.getPlaybackState().stopReason).toBe("finished");
+});
+
+test("an output that fails to start is not reported as a file error", async () => {
+  const { player, platform } = await launchPlayingApp();
+  await player.pausePlayback();
+  jest
+    .spyOn(platform.audioEngine, "startPlayback")
+    .mockRejectedValue(new Error("The output stream did not start"));
+  await player.startPlayback();
+  expect(player.getPlaybackState().stopReason).toBe("outputUnavailable");
+});
+
+test("a rename keeps the position in a file whose computed start rounds into the previous file", async () => {
+  const app = await launchApp();
+  // In floating point, (100.3 + 200.1) - 200.1 is less than 100.3.
+  const { book, chapters } = await addBook(app, {
+    chapterDurationsSec: [100.3, 200.1, 300],
+  });
+  await app.context.database.executeSql(
+    "UPDATE chapters SET filePath = ?, fileStartSec = 200.1 WHERE id = ?",
+    [chapters[1].filePath, chapters[2].id],
+  );
+  await app.player.playBook(book.id, 400);
+  await app.library.renameBook(book.id, "Renamed");
+  await advanceSeconds(app, 1);
+  expect(app.player.getPositionSec()).toBeCloseTo(401);
 });

@@ -1,4 +1,6 @@
+import { BLUETOOTH_ROUTE } from "../../../../dev/fakes/fakeAudioSession";
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
+import { blockSessionActivation } from "../../../support/latency";
 import {
   addBook,
   advanceSeconds,
@@ -6,6 +8,7 @@ import {
   launchPlayingApp,
   relaunchApp,
 } from "../../../support/testApp";
+import { flushPromises } from "../../../support/testPlatform";
 
 test("Pause while paused does not start playback", async () => {
   const { player, platform } = await launchPlayingApp();
@@ -77,4 +80,35 @@ test.each([
   const { player } = await launchPlayingApp();
   await player.setSpeed(requestedSpeed);
   expect(player.getSpeed()).toBe(expectedSpeed);
+});
+
+describe("while the audio session is activating", () => {
+  let app;
+  let completeActivation;
+
+  beforeEach(async () => {
+    app = await launchPlayingApp({ positionSec: 100 });
+    app.platform.audioSession.selectRoute(BLUETOOTH_ROUTE);
+    await app.player.pausePlayback();
+    completeActivation = blockSessionActivation(app);
+    void app.player.startPlayback();
+    await flushPromises();
+  });
+
+  test.each([
+    ["Pause", () => app.player.pausePlayback()],
+    ["route loss", () => app.platform.audioSession.disconnectRoute()],
+    ["a call", () => app.platform.audioSession.beginCall()],
+  ])("%s keeps the audio from starting", async (_event, stopPlayback) => {
+    await stopPlayback();
+    await completeActivation();
+    expect(app.platform.audioEngine.isPlaying()).toBe(false);
+  });
+
+  test("a seek decides where the audio plays", async () => {
+    void app.player.seekToPosition(4000);
+    await completeActivation();
+    await advanceSeconds(app, 1);
+    expect(app.player.getPositionSec()).toBe(4001);
+  });
 });

@@ -2,6 +2,7 @@ import {
   BLUETOOTH_ROUTE,
   PHONE_ROUTE,
 } from "../../../../dev/fakes/fakeAudioSession";
+import { suspendProcess } from "../../../support/deviceEvents";
 import { advanceSeconds, launchPlayingApp } from "../../../support/testApp";
 
 let app;
@@ -72,4 +73,35 @@ test("Play after a media services reset reopens the file at the same position", 
   audioSession.emitEvent("mediaServicesReset");
   await app.player.startPlayback();
   expect(app.platform.audioEngine.getOpenFile().positionSec).toBe(7);
+});
+
+test("Bluetooth's switch to its call profile is not route loss", async () => {
+  audioSession.beginCall();
+  audioSession.emitEvent("routeLost");
+  audioSession.selectRoute(BLUETOOTH_ROUTE);
+  audioSession.endCall();
+  await expectPlaying(true);
+});
+
+test("resumes after a call whose ringing and answer are reported separately", async () => {
+  audioSession.beginCall();
+  await advanceSeconds(app, 20);
+  audioSession.beginCall();
+  audioSession.endCall();
+  await expectPlaying(true);
+});
+
+test("an alarm does not resume playback that an earlier interruption paused", async () => {
+  audioSession.beginCall();
+  suspendProcess(app, 1);
+  audioSession.beginCall();
+  audioSession.endCall();
+  await expectPlaying(false);
+});
+
+test("an interruption that ends hours later does not resume playback", async () => {
+  audioSession.beginCall();
+  suspendProcess(app, 5);
+  audioSession.endCall();
+  await expectPlaying(false);
 });

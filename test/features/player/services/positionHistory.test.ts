@@ -55,3 +55,12 @@ test("keeps the newest 100 entries of a book", async () => {
   expect(positions).toHaveLength(100);
   expect(positions[0]).toBe(10_400);
 });
+
+test("Undo does nothing once the book was deleted", async () => {
+  const app = await launchPlayingApp();
+  await app.player.seekToPosition(4000);
+  const { action } = getToast(app);
+  await app.library.deleteBook(app.book.id);
+  await action.onPress();
+  expect(app.player.getLoadedBook()).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { BLUETOOTH_ROUTE } from "../../../../dev/fakes/fakeAudioSession";
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
 import {
   advanceSeconds,
@@ -43,4 +44,15 @@ test("the lock screen follows a chapter change in the background", async () => {
     chapterTitle: "Chapter 2",
     isPlaying: true,
   });
+});
+
+test("a Play that precedes the report of its speaker's connection is ignored", async () => {
+  const app = await launchPlayingApp();
+  const { audioEngine, audioSession } = app.platform;
+  await app.player.pausePlayback();
+  jest.spyOn(audioSession, "getCurrentRoute").mockReturnValue(BLUETOOTH_ROUTE);
+  await performAction(() =>
+    audioSession.emitEvent("remoteCommand", { type: "play" }),
+  );
+  expect(audioEngine.isPlaying()).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { shiftClock } from "../../../support/deviceEvents";
 import { advanceSeconds, launchPlayingApp } from "../../../support/testApp";
 
 test("a fade stops playback with its reason", async () => {
@@ -51,4 +52,13 @@ test("a second fade does not raise the volume", async () => {
   await advanceSeconds(app, 8);
   app.player.startFade("timer", 10);
   expect(app.platform.audioEngine.getGain()).toBeCloseTo(0.6);
+});
+
+test("a fade ends on time when the clock is set back", async () => {
+  const app = await launchPlayingApp();
+  app.player.startFade("autoSleep", 20);
+  await advanceSeconds(app, 5);
+  await shiftClock(app, -1);
+  await advanceSeconds(app, 30);
+  expect(app.player.getPositionSec()).toBe(20);
 });
