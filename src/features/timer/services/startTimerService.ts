@@ -2,27 +2,19 @@ import { settingsAtom, updateSettings } from "../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { getMinuteOfDay, isInDailyRange } from "../../../core/time/localTime";
 import type { TimerSelection } from "../../../models/Settings";
-import {
-  isValidTimerLength,
-  MAX_TIMER_MINUTES,
-  MIN_TIMER_MINUTES,
-} from "../../../models/SleepTimer";
 import type {
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
 import { recordPosition } from "../../player/services/positionHistory";
+import { isTemporaryStop } from "../../player/services/stopReasons";
 import { timerServiceAtom } from "../atoms/timerAtoms";
 import { startTimerCountdown } from "./timerCountdown";
+import { isTimerExpired, validateSelection } from "./timerRules";
 import type { TimerService } from "./TimerService";
 
 /** These end the session, so the time that is left must not cut the next one short. */
 const FINAL_STOP_REASONS: StopReason[] = ["timer", "autoSleep", "finished"];
-/** Playback resumes by itself after these, and an expired timer must then still stop it. */
-const TEMPORARY_STOP_REASONS: StopReason[] = [
-  "interruption",
-  "waitingForDownload",
-];
 
 function isAutoTimerDue({
   platform: { clock },
@@ -43,12 +35,13 @@ export function startTimerService(
   context: ServiceContext,
   player: PlayerService,
 ): TimerService {
-  const { store } = context;
+  const { platform, store } = context;
   const { getTimer, setTimer, extendTimer, cancelTimer } = startTimerCountdown(
     context,
     player,
   );
-  const isExpired = (): boolean => getTimer()?.remainingMs === 0;
+  const isExpired = (): boolean =>
+    isTimerExpired(getTimer(), platform.clock.getTimeMs());
   let isNightActive = false;
 
   function beginTimer(selection: TimerSelection, isAutomatic: boolean): void {
@@ -67,7 +60,7 @@ export function startTimerService(
     if (origin === null) {
       return;
     }
-    if (isExpired() || getTimer()?.isAutomatic) {
+    if (getTimer()?.isAutomatic) {
       cancelTimer();
     }
     // After the other listeners, because the same Play may resume a night.
@@ -77,9 +70,10 @@ export function startTimerService(
     if (reason === "timer") {
       recordPosition(context, player, "timerStop");
     }
+    // An expired timer outlasts a temporary stop, so that it still stops the resumed playback.
     if (
       FINAL_STOP_REASONS.includes(reason) ||
-      (isExpired() && !TEMPORARY_STOP_REASONS.includes(reason))
+      (isExpired() && !isTemporaryStop(reason))
     ) {
       cancelTimer();
     }
@@ -87,6 +81,9 @@ export function startTimerService(
   player.addListener("command", ({ type }) => {
     if (type === "skip" && getTimer()?.isFading) {
       extendTimer();
+    } else if (type === "play" && isExpired()) {
+      cancelTimer();
+      startAutoTimerIfDue();
     }
   });
   player.addListener("bookChanged", () => {
@@ -94,20 +91,22 @@ export function startTimerService(
       cancelTimer();
     }
   });
+  // A Play from a headset may have launched this process.
+  startAutoTimerIfDue();
 
   const service: TimerService = {
     getTimer,
-    extendTimer,
-    cancelTimer,
+    extendTimer() {
+      player.reportCommand("timer");
+      extendTimer();
+    },
+    cancelTimer() {
+      player.reportCommand("timer");
+      cancelTimer();
+    },
     async startTimer(selection) {
-      if (
-        selection.mode === "minutes" &&
-        !isValidTimerLength(selection.minutes)
-      ) {
-        throw new RangeError(
-          `minutes must be an integer from ${MIN_TIMER_MINUTES} to ${MAX_TIMER_MINUTES}, got ${selection.minutes}`,
-        );
-      }
+      validateSelection(selection);
+      player.reportCommand("timer");
       beginTimer(selection, false);
       await updateSettings(context, { lastTimer: selection });
     },

@@ -1,4 +1,5 @@
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { addRollbackListener } from "../../../core/time/clockRollback";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "../../../core/time/constants";
 import type { TimerSelection } from "../../../models/Settings";
 import {
@@ -43,10 +44,7 @@ export function startTimerCountdown(
   const getTimer = (): SleepTimer | null => store.get(sleepTimerAtom);
 
   function replaceTimer(timer: SleepTimer | null): void {
-    // A night's timeout fades with the same reason, so only the timer's own fade is canceled.
-    if (getTimer()?.isFading) {
-      player.cancelFade("timer");
-    }
+    player.cancelFade("timer");
     player.setStopPosition(
       timer?.selection.mode === "endOfChapter"
         ? getChapterBoundarySec(player)
@@ -93,6 +91,26 @@ export function startTimerCountdown(
     }
   }
 
+  function handleBookChange(): void {
+    const timer = getTimer();
+    if (timer?.selection.mode === "endOfChapter" && timer.isFading) {
+      // Only a reload keeps the fade running. Rescheduling would restart it at the full volume.
+      player.setStopPosition(getChapterBoundarySec(player));
+    } else {
+      rescheduleChapterTimer();
+    }
+  }
+
+  function handleClockRollback(rollbackMs: number): void {
+    const timer = getTimer();
+    if (timer && timer.endsAtMs !== null) {
+      store.set(sleepTimerAtom, {
+        ...timer,
+        endsAtMs: timer.endsAtMs - rollbackMs,
+      });
+    }
+  }
+
   /** Returns null until the fade is due. */
   function getDueFadeSec(timer: SleepTimer): number | null {
     if (timer.selection.mode === "minutes") {
@@ -135,8 +153,9 @@ export function startTimerCountdown(
   player.addListener("stopped", rescheduleTimer);
   player.addListener("seeked", rescheduleChapterTimer);
   player.addListener("speedChanged", rescheduleChapterTimer);
-  player.addListener("bookChanged", rescheduleChapterTimer);
+  player.addListener("bookChanged", handleBookChange);
   player.addListener("positionChanged", startFadeIfDue);
+  addRollbackListener(clock, handleClockRollback);
   clock.addListener("tick", startFadeIfDue);
 
   return {

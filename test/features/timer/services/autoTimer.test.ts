@@ -1,5 +1,6 @@
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
 import { MS_PER_MINUTE } from "../../../../src/core/time/constants";
+import { relaunchWithRemotePlay } from "../../../support/deviceEvents";
 import {
   advanceMinutes,
   launchPlayingApp,
@@ -113,4 +114,11 @@ test("a night that the same Play resumes suppresses the timer", async () => {
   app.player.addListener("started", () => app.timer.setNightActive(true));
   await pressPlay(app);
   expect(app.timer.getTimer()).toBeNull();
+});
+
+test("a Play that launches the process starts the timer", async () => {
+  const killedApp = await launchPlayingApp();
+  await updateSettings(killedApp.context, { autoTimer: true });
+  const { timer } = await relaunchWithRemotePlay(killedApp);
+  expect(timer.getTimer()).toMatchObject({ isAutomatic: true });
 });

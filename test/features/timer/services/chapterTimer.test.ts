@@ -102,3 +102,11 @@ test("in the last chapter it ends with the book", async () => {
   expect(getStopReason(app)).toBe("finished");
   expect(app.timer.getTimer()).toBeNull();
 });
+
+test("a reload of the book during the fade does not raise the volume", async () => {
+  const app = await launchPlayingApp({ positionSec: 3580 });
+  await app.timer.startTimer({ mode: "endOfChapter" });
+  await advanceSeconds(app, 15);
+  await app.player.reloadBook(app.book.id);
+  expect(app.platform.audioEngine.getGain()).toBeCloseTo(0.5);
+});
