@@ -1,32 +1,11 @@
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { calculateMean, calculateMedian } from "../statistics";
+import { calculateMean } from "../statistics";
 import { type Epoch, hasMovement, isMinuteEnd } from "./epoch";
-import { isSignalWeak } from "./signalStrength";
 
-const BASELINE_DURATION_MS = 10 * MS_PER_MINUTE;
 const WINDOW_MINUTE_COUNT = 10;
 const WINDOW_DURATION_MS = WINDOW_MINUTE_COUNT * MS_PER_MINUTE;
 const MIN_SAMPLED_MINUTE_COUNT = 8;
 const MAX_BASELINE_RATIO = 0.9;
-
-/** The median of the night's first 10 minutes. If their signal is weak, the next 10 are used. */
-function findBaselineBpm({
-  heartRate,
-  nightStartMs,
-  endMs,
-}: Epoch): number | null {
-  for (
-    let startMs = nightStartMs;
-    startMs + BASELINE_DURATION_MS <= endMs;
-    startMs += BASELINE_DURATION_MS
-  ) {
-    const baselineEndMs = startMs + BASELINE_DURATION_MS;
-    if (!isSignalWeak(heartRate, startMs, baselineEndMs)) {
-      return calculateMedian(heartRate.listValues(startMs, baselineEndMs));
-    }
-  }
-  return null;
-}
 
 /** The mean of each minute of the window that holds a sample. */
 function listMinuteMeans({ heartRate, endMs }: Epoch): number[] {
@@ -42,6 +21,7 @@ function listMinuteMeans({ heartRate, endMs }: Epoch): number[] {
 export function findBaselineDropOnsetMs(epoch: Epoch): number | null {
   const windowStartMs = epoch.endMs - WINDOW_DURATION_MS;
   if (
+    epoch.baselineBpm === null ||
     !isMinuteEnd(epoch) ||
     windowStartMs < epoch.lastCommandMs ||
     hasMovement(epoch, WINDOW_DURATION_MS)
@@ -49,12 +29,8 @@ export function findBaselineDropOnsetMs(epoch: Epoch): number | null {
     return null;
   }
   const meansBpm = listMinuteMeans(epoch);
-  if (meansBpm.length < MIN_SAMPLED_MINUTE_COUNT) {
-    return null;
-  }
-  const baselineBpm = findBaselineBpm(epoch);
-  return baselineBpm !== null &&
-    Math.max(...meansBpm) <= MAX_BASELINE_RATIO * baselineBpm
-    ? windowStartMs
-    : null;
+  const hasDropped =
+    meansBpm.length >= MIN_SAMPLED_MINUTE_COUNT &&
+    Math.max(...meansBpm) <= MAX_BASELINE_RATIO * epoch.baselineBpm;
+  return hasDropped ? windowStartMs : null;
 }

@@ -8,10 +8,11 @@ const MOVEMENT_THRESHOLD_G = 0.02;
 /** The input of a rule: one 30 s step of a listening session. A rule reads no sample from `endMs` on. */
 export interface Epoch {
   endMs: number;
-  nightStartMs: number;
   sessionStartMs: number;
   /** The listener's last command, or the start of the session. No onset is earlier. */
   lastCommandMs: number;
+  /** Null until the night has a baseline. */
+  baselineBpm: number | null;
   /** In bpm. */
   heartRate: SampleSeries;
   /** In g. */

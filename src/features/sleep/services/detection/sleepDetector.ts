@@ -1,5 +1,6 @@
 import { clampNumber } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
+import { createBaseline } from "./baseline";
 import { findBaselineDropOnsetMs } from "./baselineDropRule";
 import { EPOCH_DURATION_MS } from "./epoch";
 import { createSampleSeries } from "./sampleSeries";
@@ -45,6 +46,7 @@ export function createSleepDetector(
 ): SleepDetector {
   const heartRate = createSampleSeries();
   const motion = createSampleSeries();
+  const baseline = createBaseline(heartRate, nightStartMs);
   let sessionStartMs = nightStartMs;
   let lastCommandMs = nightStartMs;
   let newestSampleMs = nightStartMs;
@@ -67,9 +69,9 @@ export function createSleepDetector(
     const endMs = getNextEpochEndMs();
     const epoch = {
       endMs,
-      nightStartMs,
       sessionStartMs,
       lastCommandMs,
+      baselineBpm: baseline.findBpm(endMs),
       heartRate,
       motion,
     };
@@ -98,6 +100,7 @@ export function createSleepDetector(
       if (!isValid || !heartRate.addValue(timeMs, bpm)) {
         return false;
       }
+      baseline.invalidateFrom(timeMs);
       invalidateEpochsFrom(timeMs);
       newestSampleMs = Math.max(newestSampleMs, timeMs);
       shortestIntervalMs = Math.min(

@@ -101,3 +101,14 @@ test("a resumed session uses the night's baseline", () => {
     detectedAtMin: 90,
   });
 });
+
+test("late samples of the first 10 minutes revise the baseline", () => {
+  const feed = buildPhases([
+    [10, 70],
+    [30, 60],
+  ]);
+  const detector = loadDetector(removeMinutes(feed, 0, 10), ["baselineDrop"]);
+  detector.detectSleep(30 * MS_PER_MINUTE);
+  addFeed(detector, feed);
+  expect(findDetection(detector)).toMatchObject({ onsetMin: 10 });
+});
