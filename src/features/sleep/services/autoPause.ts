@@ -5,6 +5,7 @@ import type { Night, RewindOfferState } from "../../../models/Night";
 import type { PlayerService } from "../../player/services/PlayerService";
 import type { SleepDetection } from "./detection/sleepDetector";
 import type { HeartRateMonitor } from "./heartRateMonitor";
+import { addActivityListener } from "./listenerActivity";
 import { findPositionAt } from "./listeningSegments";
 import type { NightStore } from "./nightStore";
 import type { SegmentRecorder } from "./segmentRecorder";
@@ -91,21 +92,19 @@ export function startAutoPause(
   // On the tick instead of on each sample, so that a batch is evaluated as a whole.
   clock.addListener("tick", () => {
     const night = nightStore.getActiveNight();
-    const detector = monitor.getDetector();
-    if (night?.state !== "listening" || !detector) {
+    if (night?.state !== "listening" || !player.getPlaybackState().isPlaying) {
       return;
     }
-    const detection = detector.detectSleep(clock.getTimeMs());
-    if (detection && player.getPlaybackState().isPlaying) {
+    const detection = monitor.getDetector()?.detectSleep(clock.getTimeMs());
+    if (detection) {
       applyDetection(night, detection);
-    } else if (detection) {
-      // A listener who lies still during a call is not asleep.
-      detector.addCommand(clock.getTimeMs());
     }
   });
 
+  addActivityListener(clock, player, (timeMs) =>
+    monitor.getDetector()?.addCommand(timeMs),
+  );
   player.addListener("command", ({ type }) => {
-    monitor.getDetector()?.addCommand(clock.getTimeMs());
     if (type !== "pause") {
       cancelDetection();
     }

@@ -1,6 +1,7 @@
 import { insertHeartRateSamples } from "../../../core/database/repositories/heartRateRepository";
 import type { HeartRateSample } from "../../../core/platform/HeartRateSource";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { addRollbackListener } from "../../../core/time/clockRollback";
 import { MS_PER_MINUTE } from "../../../core/time/constants";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { Night } from "../../../models/Night";
@@ -12,6 +13,8 @@ import {
 import type { NightStore } from "./nightStore";
 
 const RECENT_DURATION_MS = 30 * MS_PER_MINUTE;
+/** A smaller correction of the clock only delays the detector's next epoch. */
+const MAX_TOLERATED_ROLLBACK_MS = MS_PER_MINUTE;
 
 /** Passes the watch's samples to the active night's detector, the database and the screens. */
 export interface HeartRateMonitor {
@@ -65,18 +68,32 @@ export function createHeartRateMonitor(
   appLifecycle.addListener("enteredForeground", () =>
     setRecentSamples(recentSamples),
   );
+  addRollbackListener(clock, (rollbackMs) => {
+    // The detector's samples now lie in the future, and would be mixed with the new ones.
+    if (detector && rollbackMs > MAX_TOLERATED_ROLLBACK_MS) {
+      detector = createSleepDetector(clock.getTimeMs());
+      setRecentSamples([]);
+    }
+  });
   clock.addListener("tick", publishSignalStrength);
 
   return {
     getDetector: () => detector,
 
     loadNight(night, storedSamples) {
-      detector = createSleepDetector(Date.parse(night.startedAt));
-      for (const { at, bpm } of storedSamples) {
+      // The clock may have been set back since the night was stored.
+      const timeMs = clock.getTimeMs();
+      const pastSamples = storedSamples.filter(
+        ({ at }) => Date.parse(at) <= timeMs,
+      );
+      detector = createSleepDetector(
+        Math.min(Date.parse(night.startedAt), timeMs),
+      );
+      for (const { at, bpm } of pastSamples) {
         detector.addHeartRate(Date.parse(at), bpm);
       }
-      detector.startSession(clock.getTimeMs());
-      setRecentSamples(storedSamples);
+      detector.startSession(timeMs);
+      setRecentSamples(pastSamples);
     },
 
     unloadNight() {

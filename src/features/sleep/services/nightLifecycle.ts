@@ -6,10 +6,13 @@ import type { NightPause } from "../../../models/NightPause";
 import type { PauseReason } from "../../../models/PauseReason";
 import type { Progress } from "../../../models/Progress";
 import type {
-  CommandOrigin,
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
+import {
+  isTemporaryStop,
+  type TemporaryStopReason,
+} from "../../player/services/stopReasons";
 import { latestNightAtom } from "../atoms/nightAtoms";
 import { startAutoPause } from "./autoPause";
 import { createHeartRateMonitor } from "./heartRateMonitor";
@@ -20,9 +23,9 @@ import { getAutomaticEndMs, PAUSE_GRACE_PERIOD_MS } from "./nightSchedule";
 import type { NightStore } from "./nightStore";
 import { getPlayerPosition, type SegmentRecorder } from "./segmentRecorder";
 
-/** The excluded reasons do not pause a night, because playback resumes by itself after them. */
+/** A temporary stop does not pause a night. */
 const PAUSE_REASONS: Record<
-  Exclude<StopReason, "interruption" | "waitingForDownload">,
+  Exclude<StopReason, TemporaryStopReason>,
   PauseReason | null
 > = {
   autoSleep: "autoSleep",
@@ -37,8 +40,11 @@ const PAUSE_REASONS: Record<
 
 /** Moves the active night between its states as playback starts and stops. Each transition is synchronous. */
 interface NightLifecycle {
-  /** Makes a night that was just opened the active one, and plays. */
-  beginNight(recording: NightRecording, origin: CommandOrigin): Promise<void>;
+  /** Makes a night that was just opened the active one, and awaits `startPlayback`. */
+  beginNight(
+    recording: NightRecording,
+    startPlayback: () => Promise<void>,
+  ): Promise<void>;
   /** Continues the night of an earlier process, paused where `lastProgress` was saved. */
   restoreNight(recording: NightRecording, lastProgress: Progress | null): void;
   endNight(): void;
@@ -58,6 +64,8 @@ export function startNightLifecycle(
   const { appLifecycle, clock } = context.platform;
   const { getActiveNight, changeNight } = nightStore;
   const monitor = createHeartRateMonitor(context, nightStore);
+  // Before the auto-pause's listener, which would cancel a detection that has become final.
+  player.addListener("command", applyDeadlines);
   const autoPause = startAutoPause(context, {
     player,
     nightStore,
@@ -92,7 +100,7 @@ export function startNightLifecycle(
     });
   }
 
-  function endNight(endMs: number): void {
+  function endNightAt(endMs: number): void {
     if (getActiveNight()) {
       autoPause.cancelDetection();
       recorder.stopRecording();
@@ -109,13 +117,17 @@ export function startNightLifecycle(
       monitor.setMeasuring(night !== null);
       return;
     }
+    const isInGracePeriod =
+      clock.getTimeMs() < stoppedAtMs + PAUSE_GRACE_PERIOD_MS;
+    if (!isInGracePeriod && night.state === "asleepDetected") {
+      // The fade was interrupted and never resumed.
+      handlePlaybackStop("autoSleep");
+    }
     const endMs = getAutomaticEndMs(clock, night, stoppedAtMs);
     if (clock.getTimeMs() >= endMs) {
-      endNight(endMs);
+      endNightAt(endMs);
     } else {
-      monitor.setMeasuring(
-        clock.getTimeMs() < stoppedAtMs + PAUSE_GRACE_PERIOD_MS,
-      );
+      monitor.setMeasuring(isInGracePeriod);
     }
   }
 
@@ -142,7 +154,7 @@ export function startNightLifecycle(
     }
     recorder.stopRecording();
     stoppedAtMs ??= clock.getTimeMs();
-    if (reason === "interruption" || reason === "waitingForDownload") {
+    if (isTemporaryStop(reason)) {
       nightStore.flushWrites();
       return;
     }
@@ -165,21 +177,19 @@ export function startNightLifecycle(
 
     endNight() {
       applyDeadlines();
-      endNight(clock.getTimeMs());
+      endNightAt(clock.getTimeMs());
     },
 
-    async beginNight(recording, origin) {
+    async beginNight(recording, startPlayback) {
       loadRecording(recording);
       if (player.getPlaybackState().isPlaying) {
         handlePlaybackStart();
       }
-      await player.startPlayback(origin);
+      await startPlayback();
       // A Pause can cancel a queued Play without any event.
       const { isPlaying, stopReason } = player.getPlaybackState();
-      if (!isPlaying) {
-        handlePlaybackStop(
-          stopReason === "waitingForDownload" ? stopReason : "user",
-        );
+      if (!isPlaying && !isTemporaryStop(stopReason)) {
+        handlePlaybackStop("user");
       }
     },
 

@@ -82,7 +82,7 @@ export async function openNight(
     return { night: newNight, samples: [], segments: [] };
   }
   const changes = getResumingChanges(storedNight, newNight.bookId);
-  // The clock was set back. Samples before `startedAt` would be dropped.
+  // The clock was set back.
   if (newNight.startedAt < storedNight.startedAt) {
     changes.startedAt = newNight.startedAt;
   }

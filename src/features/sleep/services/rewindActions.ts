@@ -12,15 +12,25 @@ import type { ServiceContext } from "../../../core/ServiceContext";
 import type { TaskQueue } from "../../../core/taskQueue";
 import { formatBookPosition } from "../../../core/time/formatting";
 import { formatTimestamp } from "../../../core/time/timestamps";
+import type { BookWithChapters } from "../../../models/Book";
 import type { Night } from "../../../models/Night";
 import type { PlayerService } from "../../player/services/PlayerService";
 import { recordPosition } from "../../player/services/positionHistory";
+import { findUndoPositionSec } from "../../player/services/undoPosition";
 import type { BookPosition } from "./listeningSegments";
 import type { NightService } from "./NightService";
 import type { NightStore } from "./nightStore";
 
-/** A second rewind from this close to its target is a repeated tap, and keeps the first one's Undo. */
-const REPEAT_DISTANCE_SEC = 5;
+/**
+ * A second rewind from this close to its target is a repeated tap, and keeps the first one's Undo.
+ * Playback at the highest speed gets this far while the Undo toast is visible.
+ */
+const REPEAT_DISTANCE_SEC = 30;
+
+/** The offer's fields hold positions in the book of the onset, and in no other. */
+function isOnsetBook(night: Night, bookId: string): boolean {
+  return night.sleepOnsetAt !== null && night.bookId === bookId;
+}
 
 type RewindActions = Pick<
   NightService,
@@ -64,7 +74,7 @@ export function createRewindActions(
     { bookId, positionSec }: BookPosition,
     changes: NightChanges,
   ): Promise<void> {
-    if (night.sleepOnsetAt !== null) {
+    if (isOnsetBook(night, bookId)) {
       await nightStore.commitChanges(night.id, changes, async (transaction) => {
         const chapters = await listChapters(transaction, bookId);
         await saveProgress(transaction, {
@@ -79,27 +89,48 @@ export function createRewindActions(
     await player.restorePosition(bookId, positionSec);
   }
 
+  async function undoRewind(
+    night: Night,
+    loadedBook: BookWithChapters,
+    originSec: number,
+  ): Promise<void> {
+    const positionSec = await findUndoPositionSec(
+      context.database,
+      loadedBook,
+      originSec,
+    );
+    if (positionSec !== null) {
+      await moveBook(
+        night,
+        { bookId: loadedBook.book.id, positionSec },
+        { rewindOfferState: "undone" },
+      );
+    }
+  }
+
   async function rewindBook(
     night: Night,
     target: BookPosition,
     message: string,
   ): Promise<void> {
     await player.loadBook(target.bookId);
-    const origin = {
-      bookId: target.bookId,
-      positionSec: player.getPositionSec(),
-    };
-    if (
-      Math.abs(origin.positionSec - target.positionSec) > REPEAT_DISTANCE_SEC
-    ) {
+    const loadedBook = player.getLoadedBook();
+    if (loadedBook?.book.id !== target.bookId) {
+      throw new Error(`Book ${target.bookId} was unloaded before the rewind`);
+    }
+    let originSec = player.getPositionSec();
+    if (Math.abs(originSec - target.positionSec) > REPEAT_DISTANCE_SEC) {
       recordPosition(context, player, "jumpOrigin");
-    } else if (night.rewindOfferState === "applied") {
-      origin.positionSec = night.rewindPrevPositionSec ?? origin.positionSec;
+    } else if (
+      night.rewindOfferState === "applied" &&
+      isOnsetBook(night, target.bookId)
+    ) {
+      originSec = night.rewindPrevPositionSec ?? originSec;
     }
 
     await moveBook(night, target, {
       rewindOfferState: "applied",
-      rewindPrevPositionSec: origin.positionSec,
+      rewindPrevPositionSec: originSec,
     });
     haptics.playLightImpact();
     showToast(context, {
@@ -107,9 +138,7 @@ export function createRewindActions(
       action: {
         label: i18n.t("actions.undo"),
         onPress: () =>
-          enqueueTask(() =>
-            moveBook(night, origin, { rewindOfferState: "undone" }),
-          ),
+          enqueueTask(() => undoRewind(night, loadedBook, originSec)),
       },
     });
   }
@@ -127,16 +156,18 @@ export function createRewindActions(
         );
       }),
 
-    playFromPosition: (nightId, target) =>
-      enqueueNightTask(nightId, async (night) => {
+    playFromPosition(nightId, target) {
+      const startPlayback = player.deferPlayback();
+      return enqueueNightTask(nightId, async (night) => {
         const position = formatBookPosition(target.positionSec);
         await rewindBook(
           night,
           target,
           i18n.t("night:playingFrom", { position }),
         );
-        await player.startPlayback();
-      }),
+        await startPlayback();
+      });
+    },
 
     dismissOffer: (nightId) =>
       enqueueNightTask(nightId, async ({ rewindOfferState }) => {

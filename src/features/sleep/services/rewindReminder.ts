@@ -83,6 +83,8 @@ export function startRewindReminder(
 
   enqueueUpdate();
   store.sub(reminderOfferAtom, enqueueUpdate);
+  // Travel moves 20:00 without changing the offer.
+  platform.appLifecycle.addListener("enteredForeground", enqueueUpdate);
   store.sub(isReminderEnabledAtom, () => requestReminderPermission(context));
   // A night that starts from the watch cannot prompt. Once it has ended, the listener is awake.
   platform.appLifecycle.addListener("enteredForeground", () => {

@@ -1,4 +1,3 @@
-import { findBookWithChapters } from "../../../core/database/repositories/bookRepository";
 import {
   deleteAllNights,
   deleteNight,
@@ -8,10 +7,7 @@ import { findLatestProgress } from "../../../core/database/repositories/progress
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { createTaskQueue } from "../../../core/taskQueue";
 import type { TimelineChange } from "../../../models/TimelineChange";
-import type {
-  CommandOrigin,
-  PlayerService,
-} from "../../player/services/PlayerService";
+import type { PlayerService } from "../../player/services/PlayerService";
 import type { TimerService } from "../../timer/services/TimerService";
 import {
   activeNightAtom,
@@ -21,16 +17,17 @@ import {
 } from "../atoms/nightAtoms";
 import {
   isReminderPressPendingAtom,
-  offerBookAtom,
   offerBookIdAtom,
 } from "../atoms/rewindAtoms";
 import { startMorningSummary } from "./morningSummary";
 import { startNightLifecycle } from "./nightLifecycle";
 import { createNight, openNight, readNightRecording } from "./nightOpening";
+import { getRemappingChanges } from "./nightRemapping";
 import { getNightPeriod } from "./nightSchedule";
 import type { NightService } from "./NightService";
 import { createNightStore } from "./nightStore";
 import { startNightTimeout } from "./nightTimeout";
+import { loadOfferBook, refreshOfferBook } from "./offerBookLoading";
 import { createRewindActions } from "./rewindActions";
 import {
   requestReminderPermission,
@@ -44,7 +41,7 @@ export async function startNightService(
   player: PlayerService,
   timer: TimerService,
 ): Promise<NightService> {
-  const { database, logger, store } = context;
+  const { database, store } = context;
   const { clock } = context.platform;
   const taskQueue = createTaskQueue();
   const { enqueueTask } = taskQueue;
@@ -52,18 +49,6 @@ export async function startNightService(
   const { getActiveNight } = nightStore;
   const recorder = createSegmentRecorder(context, player, nightStore);
   const lifecycle = startNightLifecycle(context, player, nightStore, recorder);
-
-  async function loadOfferBook(): Promise<void> {
-    const bookId = store.get(offerBookIdAtom);
-    store.set(
-      offerBookAtom,
-      bookId === null
-        ? null
-        : await database.runTransaction((transaction) =>
-            findBookWithChapters(transaction, bookId),
-          ),
-    );
-  }
 
   /** An active night stays, because its state in memory is ahead of the database. */
   async function loadLatestNight(): Promise<void> {
@@ -78,10 +63,10 @@ export async function startNightService(
         store.set(latestNightAtom, night);
       }
     }
-    await loadOfferBook();
+    await loadOfferBook(context);
   }
 
-  async function startNight(origin: CommandOrigin): Promise<void> {
+  async function startNight(startPlayback: () => Promise<void>): Promise<void> {
     const blocker = store.get(nightBlockerAtom);
     const bookId = player.getLoadedBook()?.book.id;
     if (blocker !== null || bookId === undefined) {
@@ -89,44 +74,41 @@ export async function startNightService(
     }
     lifecycle.applyDeadlines();
     if (getActiveNight()) {
-      return player.startPlayback(origin);
+      return startPlayback();
     }
     const startMs = clock.getTimeMs();
     const night = createNight(getNightPeriod(clock, startMs), startMs, bookId);
     const recording = await nightStore.runTransaction((transaction) =>
       openNight(transaction, night),
     );
-    await lifecycle.beginNight(recording, origin);
+    await lifecycle.beginNight(recording, startPlayback);
     requestReminderPermission(context);
   }
 
   function remapPositions(change: TimelineChange): void {
-    const mapNullablePosition = (positionSec: number | null): number | null =>
-      positionSec === null ? null : change.mapPosition(positionSec);
     const night = store.get(latestNightAtom);
     recorder.remapPositions(change);
     if (night?.bookId === change.bookId) {
-      nightStore.changeNight({
-        sleepOnsetPositionSec: mapNullablePosition(night.sleepOnsetPositionSec),
-        pausedPositionSec: mapNullablePosition(night.pausedPositionSec),
-        rewindPrevPositionSec: mapNullablePosition(night.rewindPrevPositionSec),
-      });
-      reloadOfferBook();
+      nightStore.changeNight(getRemappingChanges(night, change));
+      refreshOfferBook(context);
     }
   }
 
-  function reloadOfferBook(): void {
-    logger.logRejection("rewindOffer.loadFailed", loadOfferBook());
-  }
+  const notifyTimer = (): void =>
+    timer.setNightActive(getActiveNight() !== null);
 
   const service: NightService = {
     ...createRewindActions(context, player, nightStore, taskQueue),
     remapPositions,
-    startNight: (origin = "screen") => enqueueTask(() => startNight(origin)),
     endNight: () => enqueueTask(async () => lifecycle.endNight()),
     reloadLatestNight: () => enqueueTask(loadLatestNight),
     acknowledgeReminderPress: () =>
       store.set(isReminderPressPendingAtom, false),
+
+    startNight(origin) {
+      const startPlayback = player.deferPlayback(origin);
+      return enqueueTask(() => startNight(startPlayback));
+    },
 
     markSummaryShown(nightId) {
       const night = store.get(latestNightAtom);
@@ -154,11 +136,11 @@ export async function startNightService(
       }),
   };
 
-  store.sub(activeNightAtom, () =>
-    timer.setNightActive(getActiveNight() !== null),
-  );
   await loadLatestNight();
-  store.sub(offerBookIdAtom, reloadOfferBook);
+  // Only now, because a restored night is briefly active before its deadline ends it.
+  notifyTimer();
+  store.sub(activeNightAtom, notifyTimer);
+  store.sub(offerBookIdAtom, () => refreshOfferBook(context));
   startNightTimeout(context, player);
   startMorningSummary(context);
   startRewindReminder(context, player);

@@ -4,8 +4,11 @@ import {
   buildStepFeed,
 } from "../../../../dev/samples/heartRateFeeds";
 import { setPremium } from "../../../../dev/samples/premium";
+import { addBookmark } from "../../../../src/features/player/services/bookmarking";
+import { shiftClock, suspendProcess } from "../../../support/deviceEvents";
 import {
   getLatestNight,
+  jumpToTime,
   launchAutoPausedApp,
   launchFadingApp,
   launchNightApp,
@@ -65,6 +68,8 @@ test.each([
   ["a seek", (app) => app.player.seekToPosition(100)],
   ["a speed change", (app) => app.player.setSpeed(1.5)],
   ["a volume change", (app) => app.player.setVolume(0)],
+  ["setting a timer", (app) => app.timer.startTimer({ mode: "endOfChapter" })],
+  ["a bookmark", (app) => addBookmark(app.context, app.book.id, 1205)],
   ["ending the night", (app) => app.night.endNight()],
 ])(
   "%s during the fade cancels the detection and restores the volume",
@@ -200,5 +205,67 @@ describe("a second detection", () => {
       sleepOnsetPositionSec: 600,
       rewindOfferState: "dismissed",
     });
+  });
+});
+
+test("the onset is not within a call that the listener answered", async () => {
+  const app = await launchNightApp();
+  await advanceMinutes(app, 9);
+  app.platform.audioSession.beginCall();
+  await advanceMinutes(app, 10);
+  app.platform.audioSession.endCall();
+  await advanceMinutes(app, 11);
+  expect(getLatestNight(app).sleepOnsetAt).toBe("2027-01-07T22:19:00.000Z");
+});
+
+test("a missed call at the moment of detection does not move the onset", async () => {
+  const app = await launchNightApp();
+  await advanceSeconds(app, 20 * 60 - 10);
+  app.platform.audioSession.beginCall();
+  await advanceSeconds(app, 30);
+  app.platform.audioSession.endCall();
+  await advanceMinutes(app, 12);
+  expect(getLatestNight(app).sleepOnsetPositionSec).toBe(600);
+});
+
+describe("after an interruption of the fade that never ends", () => {
+  const OPEN_OFFER = {
+    sleepOnsetPositionSec: 600,
+    rewindOfferState: "offered",
+  };
+  let app;
+
+  beforeEach(async () => {
+    app = await launchFadingApp();
+    app.platform.audioSession.emitEvent("interruptionBegan");
+  });
+
+  test("the end of the night keeps the offer", async () => {
+    await jumpToTime(app, "2027-01-08T08:00");
+    expect(getLatestNight(app)).toMatchObject({
+      ...OPEN_OFFER,
+      state: "ended",
+    });
+  });
+
+  test("a Play that wakes the process hours later keeps the offer", async () => {
+    suspendProcess(app, 4);
+    await app.player.startPlayback("remote");
+    expect(getLatestNight(app)).toMatchObject({
+      ...OPEN_OFFER,
+      state: "listening",
+    });
+  });
+});
+
+test("detects sleep after the clock was set back during the night", async () => {
+  const app = await launchNightApp();
+  await advanceMinutes(app, 5);
+  await shiftClock(app, -2);
+  app.platform.heartRateSource.replayFeed(buildStepFeed());
+  await advanceMinutes(app, 21);
+  expect(getLatestNight(app)).toMatchObject({
+    pauseReason: "autoSleep",
+    sleepOnsetPositionSec: 900,
   });
 });

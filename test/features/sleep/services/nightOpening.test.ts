@@ -1,5 +1,10 @@
+import { BLUETOOTH_ROUTE } from "../../../../dev/fakes/fakeAudioSession";
 import { setPremium } from "../../../../dev/samples/premium";
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
+import {
+  blockDatabase,
+  blockSessionActivation,
+} from "../../../support/latency";
 import {
   getLatestNight,
   jumpToTime,
@@ -9,6 +14,7 @@ import {
   listStoredNights,
 } from "../../../support/nightScenarios";
 import { advanceMinutes, performAction } from "../../../support/testApp";
+import { flushPromises } from "../../../support/testPlatform";
 
 test("Start night also starts playback", async () => {
   const app = await launchNightApp();
@@ -134,3 +140,44 @@ describe("with a sleep timer", () => {
     },
   );
 });
+
+test.each([
+  ["Pause", (app) => app.player.pausePlayback()],
+  ["route loss", (app) => app.platform.audioSession.disconnectRoute()],
+])(
+  "%s while the night is being stored keeps the audio from starting",
+  async (_event, stopPlayback) => {
+    const app = await launchBedtimeApp();
+    app.platform.audioSession.selectRoute(BLUETOOTH_ROUTE);
+    const unblockDatabase = blockDatabase(app);
+    void app.night.startNight();
+    await stopPlayback(app);
+    await unblockDatabase();
+    expect(app.platform.audioEngine.isPlaying()).toBe(false);
+    expect(getLatestNight(app).state).toBe("paused");
+  },
+);
+
+test("a call while the night's audio is starting does not change its state", async () => {
+  const app = await launchBedtimeApp();
+  const completeActivation = blockSessionActivation(app);
+  void app.night.startNight();
+  await flushPromises();
+  app.platform.audioSession.beginCall();
+  await completeActivation();
+  expect(getLatestNight(app).state).toBe("listening");
+});
+
+test.each([
+  [5, "timer"],
+  [30, "autoSleep"],
+])(
+  "with the listener's %d-minute timer, the night pauses with the reason %s",
+  async (minutes, pauseReason) => {
+    const app = await launchBedtimeApp();
+    await app.timer.startTimer({ mode: "minutes", minutes });
+    await app.night.startNight();
+    await advanceMinutes(app, 21);
+    expect(getLatestNight(app).pauseReason).toBe(pauseReason);
+  },
+);

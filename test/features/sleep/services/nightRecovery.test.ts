@@ -1,4 +1,6 @@
 import { buildFeed } from "../../../../dev/samples/heartRateFeeds";
+import { updateSettings } from "../../../../src/atoms/settingsAtoms";
+import { relaunchWithRemotePlay } from "../../../support/deviceEvents";
 import {
   getLatestNight,
   launchAutoPausedApp,
@@ -89,5 +91,24 @@ test("a killed night has ended by the next morning's launch", async () => {
   expect(getLatestNight(app)).toMatchObject({
     state: "ended",
     endedAt: "2027-01-08T07:00:00.000Z",
+  });
+});
+
+describe("a Play from a headset that launches the process", () => {
+  async function relaunchAt(timestamp) {
+    const killedApp = await launchAutoPausedApp();
+    await updateSettings(killedApp.context, { autoTimer: true });
+    return relaunchWithRemotePlay(killedApp, { timeMs: Date.parse(timestamp) });
+  }
+
+  test("resumes a paused night, without an automatic timer", async () => {
+    const app = await relaunchAt("2027-01-08T02:00Z");
+    expect(getLatestNight(app).state).toBe("listening");
+    expect(app.timer.getTimer()).toBeNull();
+  });
+
+  test("keeps its automatic timer on the evening after a killed night", async () => {
+    const app = await relaunchAt("2027-01-08T22:00Z");
+    expect(app.timer.getTimer()).toMatchObject({ isAutomatic: true });
   });
 });

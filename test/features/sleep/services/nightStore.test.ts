@@ -2,7 +2,7 @@ import {
   launchNightApp,
   readLatestNightDetail,
 } from "../../../support/nightScenarios";
-import { advanceMinutes } from "../../../support/testApp";
+import { advanceMinutes, performAction } from "../../../support/testApp";
 
 /** Makes each transaction fail after its statements have run, as a full disk does. */
 function failCommits({ context: { database } }) {
@@ -44,4 +44,17 @@ test("writes that failed are stored once the database works again", async () => 
   });
   expect(pauses).toHaveLength(1);
   expect(heartRateMeans[0].at).toBe(night.startedAt);
+});
+
+test("the pause is committed before the output is suspended", async () => {
+  const app = await launchNightApp();
+  const { audioEngine, database } = app.platform;
+  const committedStates = [];
+  jest.spyOn(audioEngine, "suspendOutput").mockImplementation(async () => {
+    if (!database.isInTransaction()) {
+      committedStates.push(...database.selectRows("SELECT state FROM nights"));
+    }
+  });
+  await performAction(() => app.player.pausePlayback());
+  expect(committedStates).toEqual([{ state: "paused" }]);
 });

@@ -1,4 +1,6 @@
 import { listPositionHistory } from "../../../../src/core/database/repositories/positionHistoryRepository";
+import { shiftClock } from "../../../support/deviceEvents";
+import { launchDownloadingApp } from "../../../support/downloads";
 import {
   FAULT_MODES,
   injectFaultAtEachWrite,
@@ -11,6 +13,7 @@ import {
   launchFadingApp,
   launchNightApp,
 } from "../../../support/nightScenarios";
+import { addNight } from "../../../support/storedNights";
 import {
   addBook,
   advanceSeconds,
@@ -85,6 +88,51 @@ describe("with an onset at 3600 s and a pause at 5400 s", () => {
     ]);
     await pressUndo(app);
     expect(getRewindState(app)).toEqual(UNDONE);
+  });
+
+  test("Undo after a second tap during playback restores the position before the first", async () => {
+    await app.player.startPlayback();
+    await app.night.rewindToOnset(night.id);
+    await advanceSeconds(app, 8);
+    await app.night.rewindToOnset(night.id);
+    await pressUndo(app);
+    expect(getRewindState(app)).toEqual(UNDONE);
+  });
+
+  test("Undo marks a book that was finished as finished again", async () => {
+    await app.player.playBook(night.bookId, 10_799);
+    await advanceSeconds(app, 2);
+    await app.night.rewindToOnset(night.id);
+    await pressUndo(app);
+    expect(app.player.getPlaybackState().stopReason).toBe("finished");
+  });
+
+  test("Undo does nothing once the book was deleted", async () => {
+    await app.night.rewindToOnset(night.id);
+    await app.library.deleteBook(night.bookId);
+    await pressUndo(app);
+    expect(getLatestNight(app).rewindOfferState).toBe("applied");
+  });
+
+  test("smart rewind does not apply after Rewind", async () => {
+    await app.player.startPlayback();
+    await app.player.pausePlayback();
+    await shiftClock(app, 2);
+    await app.night.rewindToOnset(night.id);
+    await app.player.startPlayback();
+    expect(getRewindState(app)).toEqual(APPLIED);
+  });
+
+  test("Play from here in another book of the night leaves the offer open", async () => {
+    const { book } = await addBook(app);
+    await app.night.playFromPosition(night.id, {
+      bookId: book.id,
+      positionSec: 100,
+    });
+    expect(getRewindState(app)).toEqual({
+      positionSec: 100,
+      offerState: "offered",
+    });
   });
 
   test("Rewind loads the night's book in place of another", async () => {
@@ -178,3 +226,19 @@ test.each(FAULT_MODES)(
     expect(writeCount).toBeGreaterThan(0);
   },
 );
+
+test("Undo returns to the same audio after a download changed the timeline", async () => {
+  const app = await launchDownloadingApp(
+    { measuredDurationsSec: [110], stallingIndexes: [0] },
+    { sectionDurationsSec: [100, 400] },
+  );
+  await app.player.restorePosition(app.bookId, 300);
+  await addNight(app, {
+    startPositionSec: 100,
+    sessions: [{ startMin: 0, onsetMin: 1, pauseMin: 3 }],
+  });
+  await app.night.rewindToOnset(getLatestNight(app).id);
+  await app.finishSection(0);
+  await pressUndo(app);
+  expect(app.player.getPositionSec()).toBeCloseTo(310, 0);
+});

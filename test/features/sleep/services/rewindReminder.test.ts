@@ -58,6 +58,16 @@ describe("with an open offer", () => {
     expect(app.context.store.get(eveningCardOfferAtom)).toBeNull();
   });
 
+  test("the reminder follows a change of time zone on the next return to the app", async () => {
+    const { appLifecycle, clock } = app.platform;
+    appLifecycle.setForeground(false);
+    jest.spyOn(clock, "getUtcOffsetMin").mockReturnValue(-300);
+    await performAction(() => appLifecycle.setForeground(true));
+    expect(listNotifications(app)).toMatchObject([
+      { triggerAtMs: Date.parse("2027-01-08T20:00-05:00") },
+    ]);
+  });
+
   test("switching the setting off cancels the reminder", async () => {
     await performAction(() =>
       updateSettings(app.context, { eveningReminder: false }),
