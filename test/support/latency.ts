@@ -1,4 +1,5 @@
 import { performAction, type TestApp } from "./testApp";
+import type { TestPlatform } from "./testPlatform";
 
 function createBarrier() {
   let resolveBarrier: () => void;
@@ -20,4 +21,50 @@ export function blockSessionActivation({ platform }: TestApp) {
   const { barrier, releaseBarrier } = createBarrier();
   jest.spyOn(platform.audioSession, "activateSession").mockReturnValue(barrier);
   return releaseBarrier;
+}
+
+/**
+ * Makes SQL, session activation and the engine's asynchronous calls wait, as they do on a phone.
+ * Returns the pending calls: removing and invoking one lets it proceed. `isEnabled` is read at each call.
+ */
+export function deferPlatformCalls(
+  { audioEngine, audioSession, database }: TestPlatform,
+  isEnabled: () => boolean,
+) {
+  const pendingCalls: (() => void)[] = [];
+  const { openConnection } = database;
+  const { closeFile, openFile, pausePlayback, startPlayback } = audioEngine;
+  let shouldPlay = false;
+
+  function deferFunction<Parameters extends unknown[], Result>(
+    call: (...parameters: Parameters) => Promise<Result>,
+  ) {
+    return async (...parameters: Parameters) => {
+      if (isEnabled()) {
+        await new Promise<void>((resolve) => pendingCalls.push(resolve));
+      }
+      return call(...parameters);
+    };
+  }
+
+  database.openConnection = async () => ({
+    executeSql: deferFunction((await openConnection()).executeSql),
+  });
+  audioSession.activateSession = deferFunction(audioSession.activateSession);
+  audioEngine.openFile = deferFunction(openFile);
+  audioEngine.startPlayback = () => {
+    shouldPlay = true;
+    return deferFunction(async () =>
+      shouldPlay ? startPlayback() : undefined,
+    )();
+  };
+  audioEngine.pausePlayback = () => {
+    shouldPlay = false;
+    pausePlayback();
+  };
+  audioEngine.closeFile = () => {
+    shouldPlay = false;
+    closeFile();
+  };
+  return pendingCalls;
 }

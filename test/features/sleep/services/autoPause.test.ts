@@ -16,6 +16,7 @@ import {
   readLatestNightDetail,
 } from "../../../support/nightScenarios";
 import { advanceMinutes, advanceSeconds } from "../../../support/testApp";
+import { START_TIME_MS } from "../../../support/testPlatform";
 
 test.each([
   ["a clean signal", 10, {}],
@@ -269,3 +270,34 @@ test("detects sleep after the clock was set back during the night", async () => 
     sleepOnsetPositionSec: 900,
   });
 });
+
+test("a batch that arrives 30 minutes late gives the position at the true onset", async () => {
+  const app = await launchNightApp({ feed: [] });
+  await advanceMinutes(app, 30);
+  for (const { elapsedSec, bpm } of buildStepFeed().slice(0, 360)) {
+    const at = new Date(START_TIME_MS + elapsedSec * 1000).toISOString();
+    app.platform.heartRateSource.emitEvent("heartRate", { at, bpm });
+  }
+  await advanceMinutes(app, 1);
+  expect(getLatestNight(app)).toMatchObject({
+    pauseReason: "autoSleep",
+    sleepOnsetPositionSec: 600,
+  });
+});
+
+test.each([
+  ["is renamed", 0, (app) => app.library.renameBook(app.book.id, "Renamed")],
+  ["ends", 9590, () => undefined],
+])(
+  "a book that %s during the fade keeps its offer",
+  async (_event, positionSec, changeBook) => {
+    const app = await launchFadingApp({ positionSec });
+    await changeBook(app);
+    await advanceSeconds(app, 15);
+    expect(getLatestNight(app)).toMatchObject({
+      state: "paused",
+      sleepOnsetPositionSec: positionSec + 600,
+      rewindOfferState: "offered",
+    });
+  },
+);

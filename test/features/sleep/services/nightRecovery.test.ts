@@ -1,4 +1,7 @@
-import { buildFeed } from "../../../../dev/samples/heartRateFeeds";
+import {
+  buildFeed,
+  buildStepFeed,
+} from "../../../../dev/samples/heartRateFeeds";
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
 import { relaunchWithRemotePlay } from "../../../support/deviceEvents";
 import {
@@ -111,4 +114,16 @@ describe("a Play from a headset that launches the process", () => {
     const app = await relaunchAt("2027-01-08T22:00Z");
     expect(app.timer.getTimer()).toMatchObject({ isAutomatic: true });
   });
+});
+
+test("detects sleep when the clock was set back before the next launch", async () => {
+  const killedApp = await launchNightApp();
+  await advanceMinutes(killedApp, 5);
+  const app = await relaunchApp(killedApp, {
+    timeMs: Date.parse("2027-01-07T20:00Z"),
+  });
+  await app.player.startPlayback();
+  app.platform.heartRateSource.replayFeed(buildStepFeed());
+  await advanceMinutes(app, 21);
+  expect(getLatestNight(app).sleepOnsetPositionSec).toBe(900);
 });

@@ -5,6 +5,7 @@ import {
   FAULT_MODES,
   injectFaultAtEachWrite,
 } from "../../../support/faultInjection";
+import { blockDatabase } from "../../../support/latency";
 import {
   addPastNight,
   getLatestNight,
@@ -241,4 +242,18 @@ test("Undo returns to the same audio after a download changed the timeline", asy
   await app.finishSection(0);
   await pressUndo(app);
   expect(app.player.getPositionSec()).toBeCloseTo(310, 0);
+});
+
+test("a detection while Rewind waits for the database does not leave the night in its fade", async () => {
+  const app = await launchAutoPausedApp();
+  await app.player.startPlayback();
+  await advanceSeconds(app, 599);
+  const unblockDatabase = blockDatabase(app);
+  void app.night.rewindToOnset(app.nightId);
+  await advanceSeconds(app, 2);
+  await unblockDatabase();
+  expect(getLatestNight(app)).toMatchObject({
+    state: "listening",
+    rewindOfferState: "applied",
+  });
 });
