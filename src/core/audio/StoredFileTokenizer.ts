@@ -10,14 +10,18 @@ import { clampNumber } from "../math";
 /** Each read crosses the native bridge as base64, so a larger one would block the JS thread. */
 export const MAX_READ_BYTES = 256 * 1024;
 
-type ByteReader = (position: number, length: number) => Promise<Uint8Array>;
+export interface ByteSource {
+  sizeBytes: number;
+  /** Returns fewer than `length` bytes at the end of the source. */
+  readBytes(position: number, length: number): Promise<Uint8Array>;
+}
 
 /** Gives music-metadata random access to a file. It has no name or MIME type, so only content is used. */
 export class StoredFileTokenizer extends AbstractRandomAccessTokenizer {
   readonly fileInfo: IRandomAccessFileInfo;
-  private readonly readBytes: ByteReader;
+  private readonly readBytes: ByteSource["readBytes"];
 
-  constructor(sizeBytes: number, readBytes: ByteReader) {
+  constructor({ sizeBytes, readBytes }: ByteSource) {
     super();
     this.fileInfo = { size: sizeBytes };
     this.readBytes = readBytes;

@@ -17,7 +17,7 @@ const PLAYABLE_FORMATS: AudioFormat[] = [
   {
     extension: "m4a",
     container: /M4[ABV]|mp4|iso|3gp|qt/,
-    codec: /MPEG-4\/AAC|ALAC/,
+    codec: /MPEG-4\/AAC|ALAC|layer 3/,
   },
   { extension: "aac", container: /^ADTS/, codec: /^AAC$/ },
   { extension: "flac", container: /^FLAC$/, codec: /^FLAC$/ },

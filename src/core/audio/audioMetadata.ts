@@ -1,16 +1,14 @@
-import {
-  getCover,
-  type IAudioMetadata,
-  type IOptions,
-  parseFromTokenizer,
-} from "music-metadata";
-import { ReadAheadTokenizer } from "strtok3";
+import { getCover, type IAudioMetadata, type IOptions } from "music-metadata";
 
+import { clampNumber } from "../math";
 import type { FileSystem } from "../platform/FileSystem";
 import { type AudioExtension, findAudioExtension } from "./audioFormats";
-import { MAX_READ_BYTES, StoredFileTokenizer } from "./StoredFileTokenizer";
+import { parseAudio } from "./audioParsing";
 
 const MAX_MARKER_COUNT = 10_000;
+
+/** A cover is written in one call across the native bridge, and decoded for the lock screen. */
+export const MAX_COVER_BYTES = 10e6;
 
 const PARSER_OPTIONS: IOptions = {
   duration: true,
@@ -56,7 +54,9 @@ export interface AudioMetadata {
 function findCover(metadata: IAudioMetadata): CoverImage | null {
   const picture = getCover(metadata);
   const extension = picture?.format.match(/^image\/(jpeg|png|gif|webp)$/)?.[1];
-  return picture && extension ? { extension, bytes: picture.data } : null;
+  return picture && extension && picture.data.length <= MAX_COVER_BYTES
+    ? { extension, bytes: picture.data }
+    : null;
 }
 
 function convertMetadata(metadata: IAudioMetadata): AudioMetadata {
@@ -107,26 +107,24 @@ export async function readAudioMetadata(
   const readErrors: unknown[] = [];
   let readByteCount = 0;
 
-  const source = new StoredFileTokenizer(
-    sizeBytes,
-    async (position, length) => {
-      try {
-        onProgress?.(Math.min(1, readByteCount / sizeBytes));
-        readByteCount += length;
-        return await fileSystem.readBytes(path, position, length);
-      } catch (error) {
-        readErrors.push(error);
-        throw error;
-      }
-    },
-  );
-  const tokenizer = new ReadAheadTokenizer(source, {
-    maxWindowSize: MAX_READ_BYTES,
-  });
+  async function readBytes(
+    position: number,
+    maxLength: number,
+  ): Promise<Uint8Array> {
+    const length = clampNumber(sizeBytes - position, 0, maxLength);
+    try {
+      onProgress?.(readByteCount < sizeBytes ? readByteCount / sizeBytes : 1);
+      readByteCount += length;
+      return await fileSystem.readBytes(path, position, length);
+    } catch (error) {
+      readErrors.push(error);
+      throw error;
+    }
+  }
+
   const [result] = await Promise.allSettled([
-    parseFromTokenizer(tokenizer, PARSER_OPTIONS),
+    parseAudio({ sizeBytes, readBytes }, PARSER_OPTIONS),
   ]);
-  await tokenizer.close();
 
   // Checked first, because a parser takes a failed read for corrupt content or the end of the file.
   if (readErrors.length > 0) {

@@ -1,5 +1,6 @@
 import { createFakeFileSystem } from "../../../dev/fakes/fakeFileSystem";
 import {
+  MAX_COVER_BYTES,
   readAudioMetadata,
   UnreadableAudioError,
 } from "../../../src/core/audio/audioMetadata";
@@ -18,6 +19,7 @@ function readFixtureMetadata(fixtureName: string) {
 it.each([
   ["untagged.mp3", "mp3"],
   ["untagged.m4b", "m4a"],
+  ["mp3-codec.m4b", "m4a"],
   ["untagged.aac", "aac"],
   ["untagged.flac", "flac"],
   ["untagged.wav", "wav"],
@@ -87,3 +89,63 @@ it.each(["twelve-chapters.m4b", "untagged.aac"])(
     ).rejects.toBe(readError);
   },
 );
+
+describe("an irregular MP3", () => {
+  const MP3 = readAudioFixture("untagged.mp3");
+  const MP3_DURATION_SEC = 3.17;
+  const FRAMES = MP3.slice(MP3.indexOf(0xff));
+
+  function readJoinedContent(...parts: Uint8Array[]) {
+    return readAudioMetadata(storeContent(Buffer.concat(parts)), PATH);
+  }
+
+  it("has the duration of all the files that were concatenated into it", async () => {
+    const { durationSec } = await readJoinedContent(MP3, MP3, MP3);
+
+    expect(durationSec).toBeCloseTo(3 * MP3_DURATION_SEC, 0);
+  });
+
+  it("keeps the tags of the first concatenated file", async () => {
+    const metadata = await readJoinedContent(
+      readAudioFixture("album-track-1.mp3"),
+      readAudioFixture("album-track-2.mp3"),
+    );
+
+    expect(metadata.title).toBe("Tale 1");
+  });
+
+  it.each([
+    ["starts inside a frame", [FRAMES.slice(20)]],
+    ["starts with zero padding", [new Uint8Array(3000), FRAMES]],
+    ["ends with zero padding", [MP3, new Uint8Array(50_000)]],
+  ])("is measured when it %s", async (_description, parts) => {
+    const { durationSec } = await readJoinedContent(...parts);
+
+    expect(durationSec).toBeCloseTo(MP3_DURATION_SEC, 0);
+  });
+
+  it("is rejected inside an uncompressed ZIP archive", async () => {
+    await expect(
+      readJoinedContent(Buffer.from("PK\x03\x04"), MP3),
+    ).rejects.toThrow(UnreadableAudioError);
+  });
+});
+
+it("ignores a cover above the size limit and keeps the audio", async () => {
+  const flac = readAudioFixture("untagged.flac");
+  const streamInfoEnd = 42;
+  const picture = Buffer.alloc(45 + MAX_COVER_BYTES + 1);
+  picture.writeUInt32BE(0x06000000 + picture.length - 4);
+  picture.writeUInt32BE("image/png".length, 8);
+  picture.write("image/png", 12);
+  picture.writeUInt32BE(MAX_COVER_BYTES + 1, 41);
+  const content = Buffer.concat([
+    flac.slice(0, streamInfoEnd),
+    picture,
+    flac.slice(streamInfoEnd),
+  ]);
+
+  const { cover } = await readAudioMetadata(storeContent(content), PATH);
+
+  expect(cover?.extension).toBeUndefined();
+});
