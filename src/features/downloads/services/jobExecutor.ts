@@ -1,6 +1,7 @@
 import { readAudioMetadata } from "../../../core/audio/audioMetadata";
 import { updateBook } from "../../../core/database/repositories/bookRepository";
 import { updateDownloadJob } from "../../../core/database/repositories/downloadJobRepository";
+import { assertFreeSpace } from "../../../core/freeSpace";
 import type { SqlExecutor } from "../../../core/platform/Database";
 import type { DownloadRequest } from "../../../core/platform/FileDownloader";
 import { invalidateScope } from "../../../core/queryClient";
@@ -10,7 +11,6 @@ import { createTaskQueue } from "../../../core/taskQueue";
 import type { DownloadJob } from "../../../models/DownloadJob";
 import type { TimelineChange } from "../../../models/TimelineChange";
 import type { PlayerService } from "../../player/services/PlayerService";
-import { assertFreeSpace } from "./freeSpace";
 import { publishTimeline, saveSection } from "./sectionSaving";
 
 /** The server converts every cover to JPEG. */

@@ -12,6 +12,7 @@ import {
   requeueFailedJobs,
 } from "../../../core/database/repositories/downloadJobRepository";
 import { createEventEmitter } from "../../../core/eventEmitter";
+import { assertFreeSpace } from "../../../core/freeSpace";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { getBookDirectory } from "../../../core/storagePaths";
@@ -26,7 +27,6 @@ import type {
   DownloadEvents,
   DownloadService,
 } from "./DownloadService";
-import { assertFreeSpace } from "./freeSpace";
 import { createJobExecutor } from "./jobExecutor";
 import { deletePartialFiles } from "./partialFileCleanup";
 

@@ -2,8 +2,8 @@ import { v4 as generateUuid } from "uuid";
 
 import type { DatabaseClient } from "../../../core/database/databaseClient";
 import { insertBook } from "../../../core/database/repositories/bookRepository";
+import { assertFreeSpace } from "../../../core/freeSpace";
 import type { PickedFile } from "../../../core/platform/DocumentPicker";
-import { DiskFullError } from "../../../core/platform/FileSystem";
 import { getBookDirectory } from "../../../core/storagePaths";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { BookWithChapters } from "../../../models/Book";
@@ -16,17 +16,14 @@ import {
   throwIfCanceled,
 } from "./fileStaging";
 
-/** Stays free after an import, so that the database can still save progress. */
-export const RESERVED_BYTES = 20e6;
-
 interface BatchOptions extends StagingOptions {
   database: DatabaseClient;
 }
 
-export function getRequiredBytes(pickedFiles: PickedFile[]): number {
+export function sumFileSizes(pickedFiles: PickedFile[]): number {
   return pickedFiles.reduce(
     (totalBytes, { sizeBytes }) => totalBytes + (sizeBytes ?? 0),
-    RESERVED_BYTES,
+    0,
   );
 }
 
@@ -64,10 +61,7 @@ export async function importBatch(
   pickedFiles: PickedFile[],
 ): Promise<BookWithChapters[]> {
   const { database, fileSystem, signal } = options;
-  const requiredBytes = getRequiredBytes(pickedFiles);
-  if (requiredBytes > (await fileSystem.getFreeBytes())) {
-    throw new DiskFullError(`The import requires ${requiredBytes} bytes`);
-  }
+  await assertFreeSpace(fileSystem, sumFileSizes(pickedFiles));
 
   const stagingDirectory = getBookDirectory(`staging-${generateUuid()}`);
   let unownedDirectories = [stagingDirectory];

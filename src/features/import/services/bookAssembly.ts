@@ -84,11 +84,11 @@ function getBookTitle(files: BookFile[]): string {
 }
 
 function getBookAuthor(files: BookFile[]): string {
-  return normalizeTitle(
-    files.find(({ albumArtist }) => albumArtist)?.albumArtist ??
-      files.find(({ artist }) => artist)?.artist ??
-      "",
-  );
+  const names = [
+    ...files.map(({ albumArtist }) => albumArtist),
+    ...files.map(({ artist }) => artist),
+  ];
+  return names.map(normalizeTitle).find((name) => name !== "") ?? "";
 }
 
 /** Builds the rows of a book from its `files`, which are in playback order and not empty. */

@@ -8,6 +8,7 @@ import {
   DiskFullError,
   type FileSystem,
 } from "../../../core/platform/FileSystem";
+import { computeFingerprint } from "./fileFingerprint";
 import { compareFileNames, getGroupKey, type StagedFile } from "./fileGrouping";
 
 /** The share of a file's progress that its copy takes. Parsing takes the rest. */
@@ -99,7 +100,7 @@ async function stageFile(
   }
 }
 
-/** Copies `pickedFiles` into `stagingDirectory` one at a time, and groups the readable ones by book. */
+/** Copies `pickedFiles` into `stagingDirectory` one at a time, and groups the distinct readable ones by book. */
 export async function stageFiles(
   options: StagingOptions,
   pickedFiles: PickedFile[],
@@ -109,6 +110,7 @@ export async function stageFiles(
   const sortedFiles = [...pickedFiles].sort(compareFileNames);
   const fileCount = sortedFiles.length;
   const groupsByKey = new Map<string, FileGroup>();
+  const fingerprints = new Set<string>();
 
   async function addToGroup(
     name: string,
@@ -116,6 +118,11 @@ export async function stageFiles(
     { cover, ...metadata }: AudioMetadata,
   ): Promise<void> {
     const file = { ...metadata, name, stagingPath };
+    const fingerprint = await computeFingerprint(fileSystem, file);
+    if (fingerprints.has(fingerprint)) {
+      return;
+    }
+    fingerprints.add(fingerprint);
     const key = getGroupKey(file);
     const group = groupsByKey.get(key) ?? { files: [], cover: null };
     groupsByKey.set(key, group);

@@ -1,11 +1,12 @@
 import { showToast } from "../../../atoms/toastAtoms";
+import { RESERVED_BYTES } from "../../../core/freeSpace";
 import { i18n } from "../../../core/i18n";
 import type { PickedFile } from "../../../core/platform/DocumentPicker";
 import { DiskFullError } from "../../../core/platform/FileSystem";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { importServiceAtom, importStateAtom } from "../atoms/importAtoms";
-import { getRequiredBytes, importBatch } from "./batchImport";
+import { importBatch, sumFileSizes } from "./batchImport";
 import { ImportCanceledError, type ImportProgress } from "./fileStaging";
 import type { ImportService, ImportState } from "./ImportService";
 import { scheduleOrphanCleanup } from "./orphanCleanup";
@@ -84,7 +85,10 @@ export function startImportService(context: ServiceContext): ImportService {
       }
       logger.logError("import.failed", error);
       return error instanceof DiskFullError
-        ? { status: "diskFull", requiredBytes: getRequiredBytes(pickedFiles) }
+        ? {
+            status: "diskFull",
+            requiredBytes: sumFileSizes(pickedFiles) + RESERVED_BYTES,
+          }
         : { status: "writeFailed" };
     }
   }

@@ -1,6 +1,6 @@
 import { buildCatalogBook } from "../../../../dev/samples/catalogBookBuilder";
+import { RESERVED_BYTES } from "../../../../src/core/freeSpace";
 import { DiskFullError } from "../../../../src/core/platform/FileSystem";
-import { RESERVED_BYTES } from "../../../../src/features/downloads/services/freeSpace";
 import {
   advanceThroughRetries,
   ERROR_PAGE,

@@ -54,6 +54,10 @@ describe("author", () => {
   it.each([
     ["the album artist", { albumArtist: "Austen", artist: "A reader" }],
     ["the artist without an album artist", { artist: "Austen" }],
+    [
+      "the artist when the album artist has no printable character",
+      { albumArtist: "\u0001", artist: "Austen" },
+    ],
   ])("is %s", (_source, file) => {
     expect(assembleFiles(file).book.author).toBe("Austen");
   });

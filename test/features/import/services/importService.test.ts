@@ -1,5 +1,5 @@
+import { RESERVED_BYTES } from "../../../../src/core/freeSpace";
 import { importStateAtom } from "../../../../src/features/import/atoms/importAtoms";
-import { RESERVED_BYTES } from "../../../../src/features/import/services/batchImport";
 import { MAX_BATCH_FILE_COUNT } from "../../../../src/features/import/services/startImportService";
 import {
   expectConsistentStorage,
@@ -14,6 +14,7 @@ import {
   startBlockedImport,
 } from "../../../support/importFiles";
 import {
+  addBook,
   advanceSeconds,
   getToast,
   launchApp,
@@ -212,3 +213,45 @@ it.each(FAULT_MODES)(
     );
   },
 );
+
+describe("the same file twice", () => {
+  it("is imported once within a batch", async () => {
+    await importFiles(app, [
+      selectFixture("twelve-chapters.m4b"),
+      selectFixture("twelve-chapters.m4b", "twelve-chapters (1).m4b"),
+    ]);
+
+    expect(await listStoredBooks(app)).toMatchObject([{ chapterCount: 12 }]);
+    expectConsistentStorage(app);
+  });
+
+  it("is told from another file of the same size, duration and tags", async () => {
+    const otherFile = selectFixture("untagged.wav", "2.wav");
+    otherFile.content.subarray(1000).reverse();
+
+    await importFiles(app, [selectFixture("untagged.wav", "1.wav"), otherFile]);
+
+    expect(await listStoredBooks(app)).toMatchObject([{ chapterCount: 2 }]);
+  });
+
+  it("makes independent books in separate batches", async () => {
+    await importFiles(app, ALBUM_FILES);
+    await importFiles(app, ALBUM_FILES);
+
+    await app.library.deleteBook((await listStoredBooks(app))[0].id);
+
+    expect(await listStoredBooks(app)).toHaveLength(1);
+    expectConsistentStorage(app);
+  });
+});
+
+it("finishes a batch while another book is deleted", async () => {
+  const { book } = await addBook(app);
+  const finishImport = await startBlockedImport(app, ALBUM_FILES);
+
+  await app.library.deleteBook(book.id);
+  await finishImport();
+
+  expect(await listStoredBooks(app)).toMatchObject([{ title: "River Tales" }]);
+  expectConsistentStorage(app);
+});
