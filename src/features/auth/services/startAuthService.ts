@@ -1,4 +1,4 @@
-import { createApiClient, type Credentials } from "../../../core/api/apiClient";
+import { createApiClient } from "../../../core/api/apiClient";
 import { ApiError } from "../../../core/api/ApiError";
 import {
   deleteAccount,
@@ -9,48 +9,22 @@ import {
 import { createEventEmitter } from "../../../core/eventEmitter";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_SECOND } from "../../../core/time/constants";
-import {
-  accountEmailAtom,
-  authServiceAtom,
-  isSignedInAtom,
-  isSignInRedirectPendingAtom,
-} from "../atoms/authAtoms";
+import { accountEmailAtom, authServiceAtom } from "../atoms/authAtoms";
 import type { AuthEvents, AuthService } from "./AuthService";
-import { readSession, type Session, writeSession } from "./sessionStorage";
+import { startSessionStore } from "./sessionStore";
 import { emailSchema } from "./signInRules";
 
 /** Restores the session from the keychain. It sends no request. */
-export async function startAuthService({
-  platform,
-  store,
-  logger,
-}: ServiceContext): Promise<AuthService> {
-  const { apiTransport, clock, secureStorage } = platform;
+export async function startAuthService(
+  context: ServiceContext,
+): Promise<AuthService> {
+  const { logger, store } = context;
+  const { apiTransport, clock } = context.platform;
   const { addListener, emitEvent } = createEventEmitter<AuthEvents>();
-  let session: Session | null = null;
-
-  function publishSession(newSession: Session | null): void {
-    session = newSession;
-    store.set(accountEmailAtom, session?.email ?? null);
-    store.set(isSignedInAtom, credentials.getToken() !== null);
-    store.set(isSignInRedirectPendingAtom, session?.token === null);
-    emitEvent("sessionChanged");
-  }
-
-  const credentials: Credentials = {
-    getToken: () => session?.token ?? null,
-    invalidateToken(token) {
-      if (session?.token !== token) {
-        return;
-      }
-      logger.logEvent("auth.tokenExpired");
-      publishSession({ email: session.email, token: null });
-      logger.logRejection(
-        "auth.saveFailed",
-        writeSession(secureStorage, session),
-      );
-    },
-  };
+  const { replaceSession, ...credentials } = await startSessionStore(
+    context,
+    () => emitEvent("sessionChanged"),
+  );
   const apiClient = createApiClient(apiTransport, credentials);
 
   const service: AuthService = {
@@ -70,29 +44,28 @@ export async function startAuthService({
     },
     async verifyCode(email, code) {
       const response = await verifySignInCode(apiClient, { email, code });
-      const newSession = { email: response.email, token: response.token };
-      await writeSession(secureStorage, newSession);
-      publishSession(newSession);
+      await replaceSession({ email: response.email, token: response.token });
     },
     async signOut() {
-      await writeSession(secureStorage, null);
-      // Sent before the token is dropped, and not awaited, because the phone may be offline.
-      logger.logRejection("auth.revocationFailed", revokeToken(apiClient));
-      publishSession(null);
+      const token = credentials.getToken();
+      await replaceSession(null);
+      const previousClient = createApiClient(apiTransport, {
+        ...credentials,
+        getToken: () => token,
+      });
+      // Not awaited, because the phone may be offline.
+      logger.logRejection("auth.revocationFailed", revokeToken(previousClient));
     },
     async deleteAccount() {
+      const email = store.get(accountEmailAtom);
       await deleteAccount(apiClient);
-      publishSession(null);
-      await writeSession(secureStorage, null);
+      // Another account may have signed in during the request.
+      if (store.get(accountEmailAtom) === email) {
+        await replaceSession(null);
+      }
     },
   };
 
-  try {
-    publishSession(await readSession(secureStorage));
-  } catch (error) {
-    // The Library needs no account, so an unreadable keychain must not stop the launch.
-    logger.logError("auth.restoreFailed", error);
-  }
   store.set(authServiceAtom, service);
   return service;
 }

@@ -28,15 +28,22 @@ export async function startEntitlementCache({
   platform: { appLifecycle, clock },
   store,
 }: ServiceContext): Promise<EntitlementCache> {
+  let entry = await findValue<CacheEntry>(database, CACHE_KEY);
+
+  function getAccountEntry(): CacheEntry | null {
+    return entry?.accountEmail === store.get(accountEmailAtom) ? entry : null;
+  }
+
   function publishPremium(): void {
-    const entitlement = store.get(entitlementAtom);
+    const entitlement = getAccountEntry()?.entitlement ?? null;
     const status = getPremiumStatus(entitlement, clock.getTimeMs());
+    store.set(entitlementAtom, entitlement);
     store.set(premiumStatusAtom, status);
     store.set(isPremiumAtom, status === "active");
   }
 
-  async function replaceEntry(entry: CacheEntry | null): Promise<void> {
-    store.set(entitlementAtom, entry?.entitlement ?? null);
+  async function replaceEntry(newEntry: CacheEntry | null): Promise<void> {
+    entry = newEntry;
     publishPremium();
     try {
       await saveValue(database, CACHE_KEY, entry);
@@ -46,14 +53,10 @@ export async function startEntitlementCache({
     }
   }
 
-  const storedEntry = await findValue<CacheEntry>(database, CACHE_KEY);
-  if (storedEntry?.accountEmail === store.get(accountEmailAtom)) {
-    store.set(entitlementAtom, storedEntry.entitlement);
-  }
   publishPremium();
   clock.addListener("tick", publishPremium);
   appLifecycle.addListener("enteredForeground", publishPremium);
-  store.sub(accountEmailAtom, () => void replaceEntry(null));
+  store.sub(accountEmailAtom, () => void replaceEntry(getAccountEntry()));
 
   return {
     saveEntitlement: (entitlement) =>

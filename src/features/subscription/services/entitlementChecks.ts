@@ -2,6 +2,7 @@ import { isPremiumAtom } from "../../../atoms/premiumAtoms";
 import { hasErrorCode } from "../../../core/api/ApiError";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_HOUR } from "../../../core/time/constants";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import type { AuthService } from "../../auth/services/AuthService";
 import { startLiveUpdates } from "./liveUpdates";
 
@@ -14,10 +15,10 @@ export function startEntitlementChecks(
   refreshEntitlement: () => Promise<void>,
 ): void {
   const { appLifecycle, clock, networkMonitor } = context.platform;
-  let nextCheckAtMs = 0;
+  let lastCheckAtMs = 0;
 
   function checkEntitlement(): void {
-    nextCheckAtMs = clock.getTimeMs() + CHECK_INTERVAL_MS;
+    lastCheckAtMs = clock.getTimeMs();
     refreshEntitlement().catch((error: unknown) => {
       if (networkMonitor.isOnline() && !hasErrorCode(error, "unauthorized")) {
         context.logger.logError("entitlement.checkFailed", error);
@@ -26,7 +27,7 @@ export function startEntitlementChecks(
   }
 
   clock.addListener("tick", () => {
-    if (clock.getTimeMs() >= nextCheckAtMs) {
+    if (getElapsedMs(lastCheckAtMs, clock.getTimeMs()) >= CHECK_INTERVAL_MS) {
       checkEntitlement();
     }
   });

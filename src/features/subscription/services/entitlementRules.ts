@@ -3,6 +3,9 @@ import type { Entitlement } from "../../../models/Entitlement";
 
 const MAX_CACHE_AGE_MS = 7 * MS_PER_DAY;
 
+/** A clock that was set back further than this cannot measure the age of the cache. */
+const MAX_CLOCK_CORRECTION_MS = MS_PER_DAY;
+
 /** "unverified" is a subscription that has not expired, but whose last check is too old to trust. */
 export type PremiumStatus = "active" | "unverified" | "free";
 
@@ -17,7 +20,8 @@ export function getPremiumStatus(
   if (expiresAt !== null && timeMs >= Date.parse(expiresAt)) {
     return "free";
   }
-  return timeMs < Date.parse(checkedAt) + MAX_CACHE_AGE_MS
+  const ageMs = timeMs - Date.parse(checkedAt);
+  return ageMs >= -MAX_CLOCK_CORRECTION_MS && ageMs < MAX_CACHE_AGE_MS
     ? "active"
     : "unverified";
 }

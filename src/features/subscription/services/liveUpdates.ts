@@ -4,6 +4,7 @@ import {
 } from "../../../core/api/entitlementApi";
 import type { Socket } from "../../../core/platform/ApiTransport";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import type { AuthService } from "../../auth/services/AuthService";
 
 const FIRST_RECONNECT_DELAY_MS = 2000;
@@ -27,7 +28,8 @@ export function startLiveUpdates(
   const { apiTransport, appLifecycle, clock, networkMonitor } = platform;
   let connection: { token: string; socket: Socket } | null = null;
   let failureCount = 0;
-  let reconnectAtMs = 0;
+  let closedAtMs = 0;
+  let reconnectDelayMs = 0;
 
   function openConnection(token: string): void {
     const socket = openEntitlementSocket(apiTransport, token, {
@@ -40,7 +42,8 @@ export function startLiveUpdates(
         if (code === CLOSE_CODE_UNAUTHORIZED) {
           auth.invalidateToken(token);
         } else {
-          reconnectAtMs = clock.getTimeMs() + getReconnectDelayMs(failureCount);
+          closedAtMs = clock.getTimeMs();
+          reconnectDelayMs = getReconnectDelayMs(failureCount);
           failureCount += 1;
         }
       },
@@ -55,7 +58,9 @@ export function startLiveUpdates(
       connection.socket.closeSocket();
       connection = null;
     }
-    if (!connection && token !== null && clock.getTimeMs() >= reconnectAtMs) {
+    const isInBackoff =
+      getElapsedMs(closedAtMs, clock.getTimeMs()) < reconnectDelayMs;
+    if (!connection && token !== null && !isInBackoff) {
       openConnection(token);
     }
   }

@@ -1,11 +1,14 @@
 import { expireTokens } from "../../../../dev/developmentApi";
 import { signInTestAccount } from "../../../../dev/samples/testLogin";
 import {
+  isPremium,
   isSignedIn,
   launchSignedInApp,
+  launchSubscribedApp,
   relaunchOffline,
 } from "../../../support/accountScenarios";
 import {
+  advanceSeconds,
   launchApp,
   launchPlayingApp,
   performAction,
@@ -118,4 +121,50 @@ test("a late 401 for an earlier token keeps the new session", async () => {
   await signInTestAccount(app);
   app.auth.invalidateToken(earlierToken);
   expect(isSignedIn(app)).toBe(true);
+});
+
+test("a 401 during sign-out does not write the address back to the keychain", async () => {
+  const app = await launchSignedInApp();
+  const token = app.auth.getToken();
+  await performAction(() =>
+    Promise.all([app.auth.signOut(), app.auth.invalidateToken(token)]),
+  );
+  expect(app.platform.captureDeviceState().secrets.size).toBe(0);
+});
+
+test("a slow account deletion does not sign out the next account", async () => {
+  const app = await launchSignedInApp();
+  app.platform.server.setLatency(10_000);
+  const deletion = app.auth.deleteAccount();
+  await performAction(() => app.auth.signOut());
+  app.platform.server.setLatency(0);
+  await signInTestAccount(app, "other@example.com");
+
+  await advanceSeconds(app, 10);
+  await deletion;
+
+  expect(isSignedIn(app)).toBe(true);
+});
+
+describe("a keychain that was unreadable at launch", () => {
+  async function returnToForeground() {
+    const { platform: previousPlatform } = await launchSubscribedApp();
+    const platform = createTestPlatform(previousPlatform.captureDeviceState());
+    platform.networkMonitor.setOnline(false);
+    platform.appLifecycle.setForeground(false);
+    jest
+      .spyOn(platform.secureStorage, "getSecret")
+      .mockRejectedValueOnce(new Error("Locked"));
+    const app = await launchApp(platform);
+    await performAction(() => platform.appLifecycle.setForeground(true));
+    return app;
+  }
+
+  test("gives its session on the return to the foreground", async () => {
+    expect(isSignedIn(await returnToForeground())).toBe(true);
+  });
+
+  test("does not erase the cached entitlement", async () => {
+    expect(isPremium(await returnToForeground())).toBe(true);
+  });
 });

@@ -86,3 +86,21 @@ test("a purchase succeeds when the cache cannot be written", async () => {
   await app.subscription.purchasePlan("annual");
   expect(isPremium(app)).toBe(true);
 });
+
+test("setting the clock back by weeks does not extend the cached entitlement", async () => {
+  const app = await relaunchOffline(await launchSubscribedApp());
+  await skipDays(app, -30);
+  expect(isPremium(app)).toBe(false);
+});
+
+test("correcting the clock by some hours keeps the cached entitlement", async () => {
+  const app = await relaunchOffline(await launchSubscribedApp());
+  await skipDays(app, -0.5);
+  expect(isPremium(app)).toBe(true);
+});
+
+test("an online phone keeps Premium when its clock is set back", async () => {
+  const app = await launchSubscribedApp();
+  await skipDays(app, -30);
+  expect(isPremium(app)).toBe(true);
+});

@@ -7,6 +7,7 @@ import {
   isPremium,
   launchSignedInApp,
   launchSubscribedApp,
+  skipDays,
 } from "../../../support/accountScenarios";
 import {
   advanceMinutes,
@@ -67,4 +68,11 @@ test("a refused token is not used to reconnect", async () => {
   await expireTokens(app.auth.apiClient);
   await advanceMinutes(app, 2);
   expect(openSocket).not.toHaveBeenCalled();
+});
+
+test("the socket reconnects when the clock is set back during its backoff", async () => {
+  const app = await launchSignedInApp();
+  app.platform.server.dropSockets();
+  await skipDays(app, -1);
+  expect(app.platform.server.getSocketCount()).toBe(1);
 });
