@@ -76,6 +76,10 @@ describe.each(["Dozemark", "DozemarkWatch"])("the %s target", (name) => {
     }
   });
 
+  test("has the key without which `pod install` rewrites its Info.plist", () => {
+    expect(readPlist(`${name}/Info.plist`).RCTNewArchEnabled).toBe(true);
+  });
+
   test("has the HealthKit entitlement and no other", () => {
     for (const { CODE_SIGN_ENTITLEMENTS } of listBuildSettings(name)) {
       expect(readPlist(CODE_SIGN_ENTITLEMENTS)).toEqual({
@@ -116,6 +120,13 @@ describe("the phone app", () => {
     expect(infoPlist.UIBackgroundModes).toEqual(["audio"]);
   });
 
+  test.each(["NSMicrophoneUsageDescription", "NSPhotoLibraryUsageDescription"])(
+    "has %s for an API that a library links",
+    (key) => {
+      expect(infoPlist).toHaveProperty(key);
+    },
+  );
+
   test("names a scene delegate that Expo defines", () => {
     const [{ UISceneDelegateClassName }] =
       infoPlist.UIApplicationSceneManifest.UISceneConfigurations
@@ -147,6 +158,18 @@ describe("the phone app", () => {
         `#import "${relative("ios/Dozemark", path)}"`,
       );
     }
+  });
+
+  test("exports each Swift class under the name that Objective-C++ declares", () => {
+    const declaredNames = readProjectFiles("ios/Dozemark/*.mm").match(
+      /(?<=@interface )\w+(?= : NSObject)/g,
+    );
+    const exportedNames = readProjectFiles("ios/Dozemark/*.swift").match(
+      /(?<=^@objc\()\w+/gm,
+    );
+
+    expect(declaredNames).toContain("AudioSessionController");
+    expect(exportedNames).toEqual(declaredNames);
   });
 
   test("launches on the dark theme's background", () => {
