@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, status
 from sqlalchemy import delete
 
 from dev.smtp_sink import EmailedCode, SmtpSink
-from dozemark.auth.dependencies import CurrentSession
+from dozemark.auth.dependencies import Caller
 from dozemark.auth.models import UserSession
 from dozemark.auth.schemas import CodeRequest, EmailAddress, Session
 from dozemark.entitlement.schemas import Entitlement, PlanId
@@ -37,20 +37,20 @@ async def sign_in_without_code(body: CodeRequest, services: AppServices) -> Sess
 
 @router.post("/purchase")
 async def report_purchase(
-    body: PurchaseRequest, session: CurrentSession, services: AppServices
+    body: PurchaseRequest, caller: Caller, services: AppServices
 ) -> Entitlement:
-    await services.entitlements.grant_premium(session.user_id, body.plan)
-    return await services.entitlements.get_entitlement(session.user_id)
+    await services.entitlements.grant_premium(caller.user_id, body.plan)
+    return await services.entitlements.get_entitlement(caller.user_id)
 
 
 @router.post("/expire-premium")
-async def expire_premium(session: CurrentSession, services: AppServices) -> Entitlement:
-    await services.entitlements.revoke_premium(session.user_id)
-    return await services.entitlements.get_entitlement(session.user_id)
+async def expire_premium(caller: Caller, services: AppServices) -> Entitlement:
+    await services.entitlements.revoke_premium(caller.user_id)
+    return await services.entitlements.get_entitlement(caller.user_id)
 
 
 @router.post("/expire-tokens", status_code=status.HTTP_204_NO_CONTENT)
-async def expire_tokens(caller: CurrentSession, services: AppServices) -> None:
+async def expire_tokens(caller: Caller, services: AppServices) -> None:
     """Invalidates every token of the caller's account."""
     async with services.database.begin() as session:
         await session.execute(delete(UserSession).where(UserSession.user_id == caller.user_id))

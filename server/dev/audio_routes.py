@@ -8,7 +8,7 @@ from fastapi import APIRouter, Depends, Request
 from fastapi.responses import StreamingResponse
 
 from dev.samples.books import NARRATION, SECTIONS
-from dozemark.auth.dependencies import require_session
+from dozemark.auth.dependencies import require_caller
 from dozemark.catalog.providers.archive_urls import ARCHIVE_ORIGIN
 from dozemark.catalog.router import get_book
 from dozemark.catalog.schemas import CatalogBook
@@ -21,7 +21,7 @@ CHUNK_INTERVAL_SEC = 0.06
 router = APIRouter(include_in_schema=False)
 
 
-@router.get("/discover/book/{source}/{id}", dependencies=[Depends(require_session)])
+@router.get("/discover/book/{source}/{id}", dependencies=[Depends(require_caller)])
 async def get_book_with_sample_audio(
     book: Annotated[CatalogBook, Depends(get_book)], request: Request
 ) -> CatalogBook:

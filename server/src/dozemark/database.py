@@ -1,9 +1,11 @@
+from collections.abc import Iterable, Mapping
 from datetime import datetime
+from functools import partial
 from typing import Any, ClassVar
 
 import psycopg
-from sqlalchemy import URL, DateTime, MetaData, exc, make_url
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import URL, DateTime, Executable, MetaData, Result, exc, make_url
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -50,39 +52,58 @@ def format_database_error(error: Exception) -> str:
     return f"Cannot use PostgreSQL; start it or set DATABASE_URL ({reason})."
 
 
-async def upsert_rows(session: AsyncSession, model: type[Base], rows: list[dict[str, Any]]) -> None:
-    """Insert `rows`. Where the primary key exists, overwrite only the columns that `rows` name."""
-    if not rows:
-        return
+def build_upsert(model: type[Base], column_names: Iterable[str]) -> Insert:
+    """Build an insert that overwrites only `column_names` where the primary key exists."""
     statement = insert(model)
     key_names = [column.name for column in model.__table__.primary_key]
-    updates = {name: statement.excluded[name] for name in rows[0] if name not in key_names}
-    await session.execute(
-        statement.on_conflict_do_update(index_elements=key_names, set_=updates), rows
-    )
+    updates = {name: statement.excluded[name] for name in column_names if name not in key_names}
+    return statement.on_conflict_do_update(index_elements=key_names, set_=updates)
+
+
+async def upsert_rows(session: AsyncSession, model: type[Base], rows: list[dict[str, Any]]) -> None:
+    if rows:
+        await session.execute(build_upsert(model, column_names=rows[0]), rows)
 
 
 class Database:
-    """The connection pool of one process.
+    """The connections of one process.
 
-    `begin()` opens a session that commits on exit; `read()` opens one without a transaction.
-    Close a session before waiting on SMTP or a provider, so that a slow peer cannot exhaust
-    the pool.
+    `execute()` runs one statement; `begin()` opens an ORM session that commits on exit. Each has
+    its own pool, so that transactions waiting for a row lock cannot block reads. Close a session
+    before waiting on SMTP or a provider.
     """
 
     def __init__(self, settings: Settings) -> None:
-        self._engine = create_async_engine(
+        create_engine = partial(
+            create_async_engine,
             build_sqlalchemy_url(settings.database_url),
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SEC,
-            pool_pre_ping=True,
             hide_parameters=True,
             # The best search plan depends on the words, so statements are never prepared.
             connect_args={**LIBPQ_PARAMETERS, "prepare_threshold": None},
         )
-        self.begin = async_sessionmaker(self._engine, expire_on_commit=False).begin
-        self.read = async_sessionmaker(self._engine.execution_options(isolation_level="AUTOCOMMIT"))
+        self._engine = create_engine(isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
+        self._transaction_engine = create_engine(pool_pre_ping=True)
+        self.begin = async_sessionmaker(self._transaction_engine, expire_on_commit=False).begin
+
+    async def execute(
+        self, statement: Executable, parameters: Mapping[str, object] | None = None
+    ) -> Result[*tuple[Any, ...]]:
+        """Run `statement` outside a transaction, and return its buffered rows.
+
+        `statement` must be idempotent: it is retried once after a lost connection, which saves
+        the ping that would otherwise precede every read.
+        """
+        try:
+            async with self._engine.connect() as connection:
+                return await connection.execute(statement, parameters)
+        except exc.DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+        async with self._engine.connect() as connection:
+            return await connection.execute(statement, parameters)
 
     async def connect_unpooled(self) -> psycopg.AsyncConnection:
         """Open a connection for state that must end with it: `LISTEN` and advisory locks."""
@@ -93,3 +114,4 @@ class Database:
 
     async def aclose(self) -> None:
         await self._engine.dispose()
+        await self._transaction_engine.dispose()

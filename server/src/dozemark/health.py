@@ -17,6 +17,5 @@ class Health(ApiModel):
 @router.get("/health", responses=describe_errors())
 async def get_health(services: AppServices) -> Health:
     """Succeeds when this process can query the database."""
-    async with services.database.read() as session:
-        await session.execute(select(1))
+    await services.database.execute(select(1))
     return Health()

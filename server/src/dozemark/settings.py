@@ -42,7 +42,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 5
     celery_broker_url: str | None = Field(default=None, repr=False)
     media_directory: Path = Path("var/media")
     forwarded_allow_ips: str = "127.0.0.1,::1"

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -27,14 +28,15 @@ async def test_malformed_token_is_refused(client):
 
 
 async def test_token_signed_with_another_secret_is_refused(client, services, token):
-    session = await services.accounts.authenticate_token(token)
-    assert not await is_token_accepted(client, encode_token(session, SecretStr("another secret")))
+    claims = await services.accounts.authenticate_token(token)
+    assert not await is_token_accepted(client, encode_token(claims, SecretStr("another secret")))
 
 
 async def test_expired_token_is_refused(client, services, settings, token):
-    session = await services.accounts.authenticate_token(token)
-    session.expires_at = datetime.now(UTC)
-    assert not await is_token_accepted(client, encode_token(session, settings.secret_key))
+    claims = replace(
+        await services.accounts.authenticate_token(token), expires_at=datetime.now(UTC)
+    )
+    assert not await is_token_accepted(client, encode_token(claims, settings.secret_key))
 
 
 async def test_sign_out_revokes_only_the_current_token(client, services, token):

@@ -53,6 +53,14 @@ async def test_typo_that_is_another_known_word_is_corrected(sync_records, search
     assert await search_ids("oregon trial") == ["1"]
 
 
+async def test_description_match_does_not_prevent_correcting_a_known_word(sync_records, search_ids):
+    await sync_records(
+        build_record(1, "Desert Trails", "Mary Austin", description="Read by Jane Reed."),
+        build_record(2, "Emma", "Jane Austen"),
+    )
+    assert await search_ids("jane austin") == ["1", "2"]
+
+
 async def test_title_ranks_over_author_over_description(sync_records, search_ids, archive):
     archive.docs = [{"identifier": "item_1", "downloads": 900}]
     await sync_records(

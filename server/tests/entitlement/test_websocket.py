@@ -74,7 +74,7 @@ async def test_expiry_is_pushed(websocket, services, user_id):
 
 
 async def test_change_during_a_lost_listen_connection_is_pushed(websocket, services, user_id):
-    async with services.database.read() as session:
+    async with services.database.begin() as session:
         await session.execute(
             text(
                 "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "

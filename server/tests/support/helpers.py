@@ -24,8 +24,7 @@ async def move_into_past(database, column, **duration):
 
 
 async def count_rows(database, model):
-    async with database.read() as session:
-        return await session.scalar(select(func.count()).select_from(model))
+    return (await database.execute(select(func.count()).select_from(model))).scalar()
 
 
 @retry(stop=stop_after_delay(TIMEOUT_SEC), wait=wait_fixed(0.05), reraise=True)

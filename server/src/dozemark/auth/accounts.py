@@ -2,17 +2,19 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from dozemark.auth.models import SignInCode, User, UserSession
 from dozemark.auth.schemas import Session
-from dozemark.auth.tokens import decode_session_id, encode_token
+from dozemark.auth.tokens import TokenClaims, decode_token, encode_token
 from dozemark.database import Database
 from dozemark.errors import ApiError, ErrorCode
 from dozemark.user_changes import notify_user_change
 
 SESSION_LIFETIME = timedelta(days=365)
+
+SELECT_SESSION = select(UserSession.id).where(UserSession.id == bindparam("id"))
 
 
 class AccountService:
@@ -34,25 +36,23 @@ class AccountService:
             user_id = (await session.scalars(upsert_user)).one()
             user_session = UserSession(user_id=user_id, expires_at=expires_at)
             session.add(user_session)
-        token = encode_token(user_session, self._secret)
+        token = encode_token(TokenClaims(user_session.id, user_id, expires_at), self._secret)
         return Session(token=token, expires_at=expires_at, email=email)
 
-    async def authenticate_token(self, token: str) -> UserSession:
-        session_id = decode_session_id(token, self._secret)
-        async with self._database.read() as session:
-            user_session = await session.get(UserSession, session_id)
-        if user_session is None:
+    async def authenticate_token(self, token: str) -> TokenClaims:
+        claims = decode_token(token, self._secret)
+        rows = await self._database.execute(SELECT_SESSION, {"id": claims.session_id})
+        if rows.first() is None:
             raise ApiError(ErrorCode.UNAUTHORIZED, "The token has been revoked.")
-        return user_session
+        return claims
 
-    async def revoke_session(self, user_session: UserSession) -> None:
+    async def revoke_session(self, claims: TokenClaims) -> None:
         async with self._database.begin() as session:
-            await session.execute(delete(UserSession).where(UserSession.id == user_session.id))
-            await notify_user_change(session, user_session.user_id)
+            await session.execute(delete(UserSession).where(UserSession.id == claims.session_id))
+            await notify_user_change(session, claims.user_id)
 
     async def find_user_id(self, email: str) -> UUID | None:
-        async with self._database.read() as session:
-            return (await session.scalars(select(User.id).where(User.email == email))).first()
+        return (await self._database.execute(select(User.id).where(User.email == email))).scalar()
 
     async def delete_account(self, user_id: UUID) -> None:
         async with self._database.begin() as session:

@@ -3,28 +3,28 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from dozemark.auth.models import UserSession
+from dozemark.auth.tokens import TokenClaims
 from dozemark.errors import ApiError, ErrorCode
 from dozemark.services import AppServices
 
 bearer_scheme = HTTPBearer(bearerFormat="JWT", auto_error=False)
 
 
-async def find_session(
+async def find_caller(
     services: AppServices,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> UserSession | None:
+) -> TokenClaims | None:
     """Return `None` without a bearer token. An invalid token is still refused."""
     return await services.accounts.authenticate_token(bearer.credentials) if bearer else None
 
 
-OptionalSession = Annotated[UserSession | None, Depends(find_session)]
+OptionalCaller = Annotated[TokenClaims | None, Depends(find_caller)]
 
 
-async def require_session(session: OptionalSession) -> UserSession:
-    if session is None:
+async def require_caller(caller: OptionalCaller) -> TokenClaims:
+    if caller is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token.")
-    return session
+    return caller
 
 
-CurrentSession = Annotated[UserSession, Depends(require_session)]
+Caller = Annotated[TokenClaims, Depends(require_caller)]

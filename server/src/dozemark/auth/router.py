@@ -1,7 +1,7 @@
 from fastapi import APIRouter, status
 
 from dozemark.auth.codes import CODE_LIFETIME
-from dozemark.auth.dependencies import CurrentSession
+from dozemark.auth.dependencies import Caller
 from dozemark.auth.schemas import CodeRequest, CodeResponse, Session, VerifyRequest
 from dozemark.client_id import ClientId
 from dozemark.errors import ErrorCode, describe_errors
@@ -41,9 +41,9 @@ async def verify_code(body: VerifyRequest, client_id: ClientId, services: AppSer
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(ErrorCode.UNAUTHORIZED),
 )
-async def sign_out(session: CurrentSession, services: AppServices) -> None:
+async def sign_out(caller: Caller, services: AppServices) -> None:
     """Revokes this token. Other devices stay signed in."""
-    await services.accounts.revoke_session(session)
+    await services.accounts.revoke_session(caller)
 
 
 @router.delete(
@@ -51,6 +51,6 @@ async def sign_out(session: CurrentSession, services: AppServices) -> None:
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(ErrorCode.UNAUTHORIZED),
 )
-async def delete_account(session: CurrentSession, services: AppServices) -> None:
+async def delete_account(caller: Caller, services: AppServices) -> None:
     """Deletes the account with its entitlement, and revokes all of its tokens."""
-    await services.accounts.delete_account(session.user_id)
+    await services.accounts.delete_account(caller.user_id)

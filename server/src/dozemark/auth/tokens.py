@@ -1,28 +1,41 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
-from dozemark.auth.models import UserSession
 from dozemark.errors import ApiError, ErrorCode
 from dozemark.hashing import compute_keyed_hash
 
 ALGORITHM = "HS256"
+REQUIRED_CLAIMS = ["jti", "sub", "exp"]
 
 
-def encode_token(session: UserSession, secret: SecretStr) -> str:
-    claims = {"sub": str(session.user_id), "jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, _derive_signing_key(secret), ALGORITHM)
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    user_id: UUID
+    expires_at: datetime
 
 
-def decode_session_id(token: str, secret: SecretStr) -> UUID:
+def encode_token(claims: TokenClaims, secret: SecretStr) -> str:
+    payload = {"jti": str(claims.session_id), "sub": str(claims.user_id), "exp": claims.expires_at}
+    return jwt.encode(payload, _derive_signing_key(secret), ALGORITHM)
+
+
+def decode_token(token: str, secret: SecretStr) -> TokenClaims:
     try:
-        claims = jwt.decode(
-            token, _derive_signing_key(secret), [ALGORITHM], options={"require": ["jti", "exp"]}
+        payload = jwt.decode(
+            token, _derive_signing_key(secret), [ALGORITHM], options={"require": REQUIRED_CLAIMS}
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The token is invalid or has expired.") from error
-    return UUID(claims["jti"])
+    return TokenClaims(
+        session_id=UUID(payload["jti"]),
+        user_id=UUID(payload["sub"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC),
+    )
 
 
 def _derive_signing_key(secret: SecretStr) -> jwt.Key:

@@ -7,6 +7,7 @@ from hashlib import sha256
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import bindparam, select
 
 from dozemark.catalog.books import Book, BookSummary
 from dozemark.catalog.models import ArchiveCacheEntry
@@ -15,7 +16,7 @@ from dozemark.catalog.providers.archive_query import build_search_clauses, extra
 from dozemark.catalog.providers.errors import ProviderError
 from dozemark.catalog.providers.throttling import ConcurrencyLimiter
 from dozemark.catalog.schemas import SearchParameters
-from dozemark.database import Database, upsert_rows
+from dozemark.database import Database, build_upsert
 from dozemark.single_flight import SingleFlight
 
 CACHE_FRESHNESS = timedelta(hours=12)
@@ -25,6 +26,9 @@ QUEUE_TIMEOUT_SEC = 5
 
 SUMMARY_LIST = TypeAdapter(list[BookSummary])
 OPTIONAL_BOOK = TypeAdapter[Book | None](Book | None)
+
+SELECT_ENTRY = select(ArchiveCacheEntry).where(ArchiveCacheEntry.key_hash == bindparam("key_hash"))
+UPSERT_ENTRY = build_upsert(ArchiveCacheEntry, ["value_json", "fetched_at"])
 
 logger = logging.getLogger(__name__)
 
@@ -71,10 +75,9 @@ class CachedArchive:
     ) -> bytes:
         # With the collections in the key, removing one takes effect immediately.
         key_hash = sha256(json.dumps([self._archive.collections, key]).encode()).hexdigest()
-        async with self._database.read() as session:
-            entry = await session.get(ArchiveCacheEntry, key_hash)
+        entry = (await self._database.execute(SELECT_ENTRY, {"key_hash": key_hash})).first()
         if entry and datetime.now(UTC) - entry.fetched_at < CACHE_FRESHNESS:
-            return entry.value_json
+            return bytes(entry.value_json)
         try:
             async with asyncio.timeout(timeout_sec):
                 return await self._refreshes.run(
@@ -83,7 +86,7 @@ class CachedArchive:
         except (ProviderError, TimeoutError) as error:
             if entry is None:
                 raise ProviderError("The Archive request failed and is not cached") from error
-            return entry.value_json
+            return bytes(entry.value_json)
 
     async def _refresh_entry(self, key_hash: str, fetch: Callable[[], Awaitable[object]]) -> bytes:
         try:
@@ -92,6 +95,5 @@ class CachedArchive:
             logger.warning("Archive request failed: %s", error)
             raise
         row = {"key_hash": key_hash, "value_json": value_json, "fetched_at": datetime.now(UTC)}
-        async with self._database.begin() as session:
-            await upsert_rows(session, ArchiveCacheEntry, [row])
+        await self._database.execute(UPSERT_ENTRY, row)
         return value_json

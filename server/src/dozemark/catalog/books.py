@@ -26,3 +26,8 @@ def sum_durations(sections: list[CatalogSection]) -> int | None:
     """Return the total in seconds, or `None` when a section's duration is unknown."""
     durations = [section.duration_sec or 0 for section in sections]
     return sum(durations) if all(durations) else None
+
+
+def remove_duplicates(books: list[BookSummary]) -> list[BookSummary]:
+    """Keep each book at the index of its first occurrence."""
+    return list({(book.source, book.id): book for book in books}.values())

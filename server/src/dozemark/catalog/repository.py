@@ -1,16 +1,15 @@
 """Reads the local copy of LibriVox's catalog."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 
-from sqlalchemy import String, and_, cast, func, literal, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import String, and_, any_, bindparam, cast, func, literal, select
 
 from dozemark.catalog.books import Book, BookSummary
 from dozemark.catalog.languages import find_two_letter_code
 from dozemark.catalog.models import LibriVoxBook, SearchEntry, SyncRun
 from dozemark.catalog.providers.librivox_records import MAX_BOOK_ID
 from dozemark.catalog.schemas import CatalogSource, Language, SearchParameters
-from dozemark.catalog.search.ranking import build_filters
+from dozemark.database import Database
 
 SELECT_SUMMARIES = select(
     literal(CatalogSource.LIBRIVOX.value).label("source"),
@@ -25,45 +24,65 @@ SELECT_SUMMARIES = select(
 SELECT_BOOKS = SELECT_SUMMARIES.add_columns(
     LibriVoxBook.description, LibriVoxBook.source_url, LibriVoxBook.sections
 )
+SELECT_BOOK_BY_ID = SELECT_BOOKS.where(LibriVoxBook.id == bindparam("id"))
+SELECT_BOOK_BY_IDENTIFIER = SELECT_BOOKS.where(
+    LibriVoxBook.archive_identifier == bindparam("identifier")
+)
+
+CATEGORY = bindparam("category", type_=String)
+LANGUAGE = bindparam("language", type_=String)
+MATCHES_FILTERS = and_(
+    CATEGORY.is_(None) | (any_(SearchEntry.categories) == CATEGORY),
+    LANGUAGE.is_(None) | (SearchEntry.language == LANGUAGE),
+)
+SELECT_SUMMARIES_BY_IDENTIFIER = (
+    SELECT_SUMMARIES.add_columns(MATCHES_FILTERS.label("matches_filters"))
+    .join_from(LibriVoxBook, SearchEntry)
+    .where(LibriVoxBook.archive_identifier == any_(bindparam("identifiers")))
+)
 
 
-async def find_book(session: AsyncSession, source: CatalogSource, book_id: str) -> Book | None:
+def bind_filters(parameters: SearchParameters) -> dict[str, object]:
+    """Return the values of the parameters in `MATCHES_FILTERS`."""
+    return parameters.model_dump(mode="json", include={"category", "language"})
+
+
+def convert_rows(rows: Iterable[object]) -> list[BookSummary]:
+    """Convert rows that have the columns of `SELECT_SUMMARIES`."""
+    return [BookSummary.model_validate(row, from_attributes=True) for row in rows]
+
+
+async def find_book(database: Database, source: CatalogSource, book_id: str) -> Book | None:
     """Find a book by its LibriVox id or by its Archive identifier."""
     if source is CatalogSource.ARCHIVE:
-        condition = LibriVoxBook.archive_identifier == book_id
+        rows = await database.execute(SELECT_BOOK_BY_IDENTIFIER, {"identifier": book_id})
     elif book_id.isdecimal() and not book_id.startswith("0") and int(book_id) <= MAX_BOOK_ID:
-        condition = LibriVoxBook.id == int(book_id)
+        rows = await database.execute(SELECT_BOOK_BY_ID, {"id": int(book_id)})
     else:
         return None
-    row = (await session.execute(SELECT_BOOKS.where(condition))).mappings().first()
+    row = rows.mappings().first()
     return Book.model_validate({**row, "source": source, "id": book_id}) if row else None
 
 
-async def load_summaries(session: AsyncSession, book_ids: Sequence[int]) -> dict[int, BookSummary]:
-    rows = await session.execute(SELECT_SUMMARIES.where(LibriVoxBook.id.in_(book_ids)))
-    return {int(row["id"]): BookSummary.model_validate(row) for row in rows.mappings()}
+async def replace_known_books(
+    database: Database, archive_books: list[BookSummary], parameters: SearchParameters
+) -> list[BookSummary]:
+    """Replace each book that LibriVox has with its record, or drop it if the filters exclude it."""
+    if not archive_books:
+        return []
+    books_by_identifier = {book.archive_identifier: book for book in archive_books}
+    values = {"identifiers": list(books_by_identifier), **bind_filters(parameters)}
+    rows = (await database.execute(SELECT_SUMMARIES_BY_IDENTIFIER, values)).all()
+    for row, book in zip(rows, convert_rows(rows), strict=True):
+        if row.matches_filters:
+            books_by_identifier[book.archive_identifier] = book
+        else:
+            books_by_identifier.pop(book.archive_identifier, None)
+    return list(books_by_identifier.values())
 
 
-async def match_archive_identifiers(
-    session: AsyncSession, identifiers: list[str], parameters: SearchParameters
-) -> dict[str, int | None]:
-    """Map each known identifier to its book id, or to `None` when the filters exclude the book."""
-    rows = await session.execute(
-        select(
-            LibriVoxBook.archive_identifier,
-            LibriVoxBook.id,
-            and_(true(), *build_filters(parameters)),
-        )
-        .join_from(LibriVoxBook, SearchEntry)
-        .where(LibriVoxBook.archive_identifier.in_(identifiers))
-    )
-    return {
-        identifier: book_id if is_included else None for identifier, book_id, is_included in rows
-    }
-
-
-async def list_languages(session: AsyncSession) -> list[Language]:
-    rows = await session.execute(
+async def list_languages(database: Database) -> list[Language]:
+    rows = await database.execute(
         select(SearchEntry.language, func.count())
         .group_by(SearchEntry.language)
         .order_by(func.count().desc(), SearchEntry.language)
@@ -75,6 +94,6 @@ async def list_languages(session: AsyncSession) -> list[Language]:
     ]
 
 
-async def has_finished_sync(session: AsyncSession) -> bool:
-    finished_runs = select(SyncRun).where(SyncRun.finished_at.is_not(None))
-    return (await session.scalars(select(finished_runs.exists()))).one()
+async def has_finished_sync(database: Database) -> bool:
+    rows = await database.execute(select(func.max(SyncRun.finished_at)))
+    return rows.scalar() is not None

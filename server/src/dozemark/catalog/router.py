@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request
 
-from dozemark.auth.dependencies import require_session
+from dozemark.auth.dependencies import require_caller
 from dozemark.catalog.books import BookSummary
 from dozemark.catalog.categories import CATEGORY_RULES
 from dozemark.catalog.schemas import (
@@ -24,7 +24,7 @@ SOURCE_NAMES = {CatalogSource.LIBRIVOX: "LibriVox", CatalogSource.ARCHIVE: "Inte
 router = APIRouter(
     prefix="/discover",
     tags=["discover"],
-    dependencies=[Depends(require_session)],
+    dependencies=[Depends(require_caller)],
     responses=describe_errors(ErrorCode.UNAUTHORIZED),
 )
 

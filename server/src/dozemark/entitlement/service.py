@@ -1,13 +1,17 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import Row, bindparam, select, update
 
 from dozemark.database import Database, upsert_rows
 from dozemark.entitlement.models import EntitlementRecord
 from dozemark.entitlement.plans import PERIOD_BY_PLAN, PLANS
 from dozemark.entitlement.schemas import Entitlement, Plan, PlanId
 from dozemark.user_changes import notify_user_change
+
+SELECT_RECORD = select(EntitlementRecord.plan, EntitlementRecord.expires_at).where(
+    EntitlementRecord.user_id == bindparam("user_id")
+)
 
 
 class EntitlementService:
@@ -55,6 +59,5 @@ class EntitlementService:
             )
             await notify_user_change(session, user_id)
 
-    async def _find_record(self, user_id: UUID) -> EntitlementRecord | None:
-        async with self._database.read() as session:
-            return await session.get(EntitlementRecord, user_id)
+    async def _find_record(self, user_id: UUID) -> Row[str, datetime] | None:
+        return (await self._database.execute(SELECT_RECORD, {"user_id": user_id})).first()

@@ -43,14 +43,14 @@ async def _receive_token(websocket: WebSocket) -> str:
 
 async def _push_entitlements(websocket: WebSocket, services: Services, token: str) -> None:
     """Send the entitlement now, on each change and at its expiry, until `token` is refused."""
-    session = await services.accounts.authenticate_token(token)
-    with services.user_changes.subscribe(session.user_id) as changed:
+    caller = await services.accounts.authenticate_token(token)
+    with services.user_changes.subscribe(caller.user_id) as changed:
         while True:
             changed.clear()
             await services.accounts.authenticate_token(token)
-            entitlement = await services.entitlements.get_entitlement(session.user_id)
+            entitlement = await services.entitlements.get_entitlement(caller.user_id)
             await websocket.send_text(EntitlementMessage(entitlement=entitlement).model_dump_json())
-            next_expiry = min(session.expires_at, entitlement.expires_at or session.expires_at)
+            next_expiry = min(caller.expires_at, entitlement.expires_at or caller.expires_at)
             timeout_sec = (next_expiry - datetime.now(UTC)).total_seconds()
             with suppress(TimeoutError):
                 await asyncio.wait_for(changed.wait(), timeout_sec)

@@ -1,112 +1,44 @@
 """Finds and orders LibriVox books.
 
-Each step runs only while the earlier ones have not filled the requested count:
-
-1. Title and author: the exact title, then the title, then the title and author together; whole
-   words before a partial last word.
-2. The description.
-3. Title and author with corrected spelling, when step 1 found nothing.
-
-Ties go to the most downloaded book.
+Matches in the title and the author come first, then matches in the description. When no title or
+author matches, those that match with corrected spelling follow.
 """
 
-from collections.abc import Sequence
-from typing import Any
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, cast, func, select
-from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlalchemy.ext.asyncio import AsyncSession
-
-from dozemark.catalog.models import SearchEntry
+from dozemark.catalog.books import BookSummary, remove_duplicates
+from dozemark.catalog.repository import bind_filters, convert_rows
 from dozemark.catalog.schemas import SearchParameters
-from dozemark.catalog.search.spelling import find_corrections
+from dozemark.catalog.search.spelling import Corrections, find_corrections
+from dozemark.catalog.search.statements import (
+    SELECT_BY_HEADING,
+    SELECT_BY_HEADING_OR_DESCRIPTION,
+    SELECT_BY_POPULARITY,
+    Rank,
+)
 from dozemark.catalog.search.words import STOP_WORDS, build_word_set_key, split_words
-
-TIE_BREAKERS = (SearchEntry.download_count.desc(), func.length(SearchEntry.title_words))
-
-
-def build_filters(parameters: SearchParameters) -> list[ColumnElement[bool]]:
-    filters = []
-    if parameters.category:
-        filters.append(SearchEntry.categories.contains([parameters.category.value]))
-    if parameters.language:
-        filters.append(SearchEntry.language == parameters.language)
-    return filters
+from dozemark.database import Database
 
 
-async def find_book_ids(
-    session: AsyncSession, parameters: SearchParameters, limit: int
-) -> list[int]:
-    """Return the best `limit` ids. The result is a prefix of that for any larger `limit`."""
-    matches = _MatchCollector(session, build_filters(parameters), limit)
+async def find_books(
+    database: Database, parameters: SearchParameters, limit: int
+) -> list[BookSummary]:
+    """Return the best `limit` books. The result is a prefix of that for any larger `limit`."""
+    scope = {**bind_filters(parameters), "limit": limit}
     if parameters.q is None:
-        await matches.collect([], [SearchEntry.download_count.desc()])
-    elif words := _split_query(parameters.q):
-        await _collect_keyword_matches(session, matches, words)
-    return matches.book_ids
+        return convert_rows(await database.execute(SELECT_BY_POPULARITY, scope))
+    words = _split_query(parameters.q)
+    if not words:
+        return []
 
+    keywords = _bind_keywords(words, corrections={})
+    rows = (await database.execute(SELECT_BY_HEADING_OR_DESCRIPTION, scope | keywords)).all()
+    books = convert_rows(rows)
+    if len(books) == limit or any(row.rank < Rank.DESCRIPTION for row in rows):
+        return books
 
-class _MatchCollector:
-    """Appends the results of successive queries, without duplicates, up to a limit."""
-
-    def __init__(
-        self, session: AsyncSession, filters: list[ColumnElement[bool]], limit: int
-    ) -> None:
-        self._session = session
-        self._filters = filters
-        self._limit = limit
-        self.book_ids: list[int] = []
-
-    @property
-    def is_full(self) -> bool:
-        return len(self.book_ids) == self._limit
-
-    async def collect(
-        self, conditions: Sequence[ColumnElement[bool]], order: Sequence[ColumnElement[Any]]
-    ) -> None:
-        if self.is_full:
-            return
-        found_ids = await self._session.scalars(
-            select(SearchEntry.book_id)
-            .where(*conditions, *self._filters)
-            .order_by(*order, SearchEntry.book_id)
-            .limit(self._limit)
-        )
-        self.book_ids = list(dict.fromkeys([*self.book_ids, *found_ids]))[: self._limit]
-
-
-async def _collect_keyword_matches(
-    session: AsyncSession, matches: _MatchCollector, words: list[str]
-) -> None:
-    await _collect_heading_matches(matches, words, corrections={})
-    has_heading_match = bool(matches.book_ids)
-    query = _build_broad_query(words, corrections={})
-    await matches.collect([_match_words(SearchEntry.all_words, query)], TIE_BREAKERS)
-    if has_heading_match or matches.is_full:
-        return
-    corrections = await find_corrections(
-        session, words, may_correct_known_words=not matches.book_ids
-    )
-    if corrections:
-        await _collect_heading_matches(matches, words, corrections)
-
-
-async def _collect_heading_matches(
-    matches: _MatchCollector, words: list[str], corrections: dict[str, list[str]]
-) -> None:
-    best_words = [corrections.get(word, [word])[0] for word in words]
-    exact_query = " & ".join(best_words)
-    broad_query = _build_broad_query(words, corrections)
-    rank = case(
-        (SearchEntry.title_key == build_word_set_key(best_words), 0),
-        (_match_words(SearchEntry.title_words, exact_query), 1),
-        (_match_words(SearchEntry.heading_words, exact_query), 2),
-        (_match_words(SearchEntry.title_words, broad_query), 3),
-        else_=4,
-    )
-    await matches.collect(
-        [_match_words(SearchEntry.heading_words, broad_query)], [rank, *TIE_BREAKERS]
-    )
+    if corrections := await find_corrections(database, words):
+        keywords = _bind_keywords(words, corrections)
+        books += convert_rows(await database.execute(SELECT_BY_HEADING, scope | keywords))
+    return remove_duplicates(books)[:limit]
 
 
 def _split_query(text: str) -> list[str]:
@@ -115,12 +47,17 @@ def _split_query(text: str) -> list[str]:
     return [word for word in words[:-1] if word not in STOP_WORDS] + words[-1:]
 
 
-def _build_broad_query(words: list[str], corrections: dict[str, list[str]]) -> str:
+def _bind_keywords(words: list[str], corrections: Corrections) -> dict[str, str]:
+    best_words = [corrections.get(word, [word])[0] for word in words]
+    return {
+        "title_key": build_word_set_key(best_words),
+        "exact_query": " & ".join(best_words),
+        "broad_query": _build_broad_query(words, corrections),
+    }
+
+
+def _build_broad_query(words: list[str], corrections: Corrections) -> str:
     """Return a `tsquery` that accepts each word or a correction, and the last word as a prefix."""
     alternatives = [[word, *corrections.get(word, [])] for word in words]
     alternatives[-1][0] += ":*"
     return " & ".join(f"({' | '.join(terms)})" for terms in alternatives)
-
-
-def _match_words(vector: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    return vector.bool_op("@@")(cast(query, TSQUERY))

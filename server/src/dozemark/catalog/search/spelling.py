@@ -1,10 +1,10 @@
 from difflib import get_close_matches
 from string import ascii_lowercase
 
-from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
 
-from dozemark.catalog.models import SearchEntry, VocabularyWord
+from dozemark.catalog.models import VocabularyWord
+from dozemark.database import Database
 
 MIN_CORRECTED_WORD_LENGTH = 3
 MAX_SHORT_WORD_LENGTH = 4
@@ -13,52 +13,44 @@ CANDIDATE_COUNT = 30
 CORRECTION_COUNT = 5
 MIN_CORRECTION_RATIO = 0.75
 
+Corrections = dict[str, list[str]]
 
-async def find_corrections(
-    session: AsyncSession, words: list[str], *, may_correct_known_words: bool
-) -> dict[str, list[str]]:
+WORD = bindparam("word", type_=Text)
+IS_EDIT = VocabularyWord.word == any_(bindparam("edits", type_=ARRAY(Text)))
+SELECT_SIMILAR_WORDS = (
+    select(VocabularyWord.word)
+    .where(VocabularyWord.word.bool_op("%")(WORD) | IS_EDIT, VocabularyWord.word != WORD)
+    .order_by(
+        IS_EDIT.desc(), func.similarity(VocabularyWord.word, WORD).desc(), VocabularyWord.word
+    )
+    .limit(CANDIDATE_COUNT)
+)
+SELECT_KNOWN_WORDS = select(VocabularyWord.word).where(
+    VocabularyWord.word == any_(bindparam("words", type_=ARRAY(Text)))
+)
+
+
+async def find_corrections(database: Database, words: list[str]) -> Corrections:
     """Map each of `words` that may be misspelled to similar words of titles and authors."""
     candidates = [
         word for word in words if len(word) >= MIN_CORRECTED_WORD_LENGTH and word.isalpha()
     ]
-    known_words = set(
-        await session.scalars(
-            select(VocabularyWord.word).where(VocabularyWord.word.in_(candidates))
-        )
-    )
-    suspect_words = [word for word in candidates if word not in known_words]
-    if not suspect_words and may_correct_known_words:
-        # A typo can produce another valid word.
-        suspect_words = candidates
+    rows = await database.execute(SELECT_KNOWN_WORDS, {"words": candidates})
+    known_words = set(rows.scalars())
+    # When every word is known, a typo may have produced another valid word.
+    suspect_words = [word for word in candidates if word not in known_words] or candidates
     if len(suspect_words) > MAX_CORRECTED_WORD_COUNT:
         return {}
     return {
         word: similar
         for word in suspect_words
-        if (similar := await _find_similar_words(session, word))
+        if (similar := await _find_similar_words(database, word))
     }
 
 
-async def rebuild_vocabulary(session: AsyncSession) -> None:
-    words = select(func.unnest(func.tsvector_to_array(SearchEntry.heading_words)))
-    stored_words = select(VocabularyWord.word)
-    await session.execute(
-        delete(VocabularyWord).where(VocabularyWord.word.in_(stored_words.except_(words)))
-    )
-    await session.execute(insert(VocabularyWord).from_select(["word"], words.except_(stored_words)))
-
-
-async def _find_similar_words(session: AsyncSession, word: str) -> list[str]:
-    is_edit = VocabularyWord.word == any_(literal(_list_edits(word), ARRAY(Text)))
-    candidates = await session.scalars(
-        select(VocabularyWord.word)
-        .where(VocabularyWord.word.bool_op("%")(word) | is_edit, VocabularyWord.word != word)
-        .order_by(
-            is_edit.desc(), func.similarity(VocabularyWord.word, word).desc(), VocabularyWord.word
-        )
-        .limit(CANDIDATE_COUNT)
-    )
-    return get_close_matches(word, candidates.all(), CORRECTION_COUNT, MIN_CORRECTION_RATIO)
+async def _find_similar_words(database: Database, word: str) -> list[str]:
+    rows = await database.execute(SELECT_SIMILAR_WORDS, {"word": word, "edits": _list_edits(word)})
+    return get_close_matches(word, rows.scalars().all(), CORRECTION_COUNT, MIN_CORRECTION_RATIO)
 
 
 def _list_edits(word: str) -> list[str]:

@@ -56,7 +56,7 @@ class CatalogSync:
 
     async def sync_if_due(self) -> None:
         async with self._hold_lock():
-            async with self._database.read() as session:
+            async with self._database.begin() as session:
                 is_due = await is_sync_due(session)
             if is_due:
                 await self._execute_run(force_full=False)

@@ -3,14 +3,13 @@
 import logging
 from datetime import datetime
 
-from sqlalchemy import BigInteger, Text, column, delete, func, select, text, update, values
+from sqlalchemy import BigInteger, Text, column, delete, func, insert, select, text, update, values
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dozemark.catalog.books import Book
 from dozemark.catalog.categories import find_categories
-from dozemark.catalog.models import LibriVoxBook, SearchEntry
+from dozemark.catalog.models import LibriVoxBook, SearchEntry, VocabularyWord
 from dozemark.catalog.providers.librivox_records import BookRecord, convert_record
-from dozemark.catalog.search.spelling import rebuild_vocabulary
 from dozemark.catalog.search.words import build_title_key, build_word_vector
 from dozemark.database import upsert_rows
 
@@ -64,8 +63,17 @@ async def store_download_counts(
 
 async def refresh_search_statistics(session: AsyncSession) -> None:
     """Update the vocabulary, and the word frequencies that the query planner relies on."""
-    await rebuild_vocabulary(session)
+    await _rebuild_vocabulary(session)
     await session.execute(text("ANALYZE librivox_books, search_entries, vocabulary_words"))
+
+
+async def _rebuild_vocabulary(session: AsyncSession) -> None:
+    words = select(func.unnest(func.tsvector_to_array(SearchEntry.heading_words)))
+    stored_words = select(VocabularyWord.word)
+    await session.execute(
+        delete(VocabularyWord).where(VocabularyWord.word.in_(stored_words.except_(words)))
+    )
+    await session.execute(insert(VocabularyWord).from_select(["word"], words.except_(stored_words)))
 
 
 def _build_search_entry(record: BookRecord, book: Book) -> dict[str, object]:
