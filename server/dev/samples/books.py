@@ -45,6 +45,8 @@ class SampleBook:
     language: str
     genre_ids: tuple[int, ...]
     description: str
+    cover_scene: str
+    cover_hue: int
 
     @property
     def identifier(self) -> str:
@@ -62,6 +64,8 @@ def _load_books() -> list[SampleBook]:
                 language=row["language"],
                 genre_ids=tuple(map(int, row["genre_ids"].split())),
                 description=row["description"],
+                cover_scene=row["cover_scene"],
+                cover_hue=int(row["cover_hue"]),
             )
             for book_id, row in enumerate(csv.DictReader(file), start=1)
         ]

@@ -1,38 +1,64 @@
-import math
+"""Draws the sample books' covers in the app's typefaces, which `npm ci` installs."""
+
 import textwrap
 from io import BytesIO
+from pathlib import Path
+from random import Random
 
-from anyascii import anyascii
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFont, ImageOps
 
 from dev.samples.books import SampleBook
+from dev.samples.cover_scenes import PIXELS_PER_PERCENT, SCENES, Canvas, Palette, convert_to_pixels
 
-SIZE_PIXELS = 900
-MARGIN_PIXELS = 80
-# The golden angle keeps the hues of neighboring books far apart.
-HUE_STEP_DEGREES = 137.5
+FONT_DIRECTORY = Path(__file__).parents[3] / "node_modules/@expo-google-fonts"
+TITLE_FONT_PATH = FONT_DIRECTORY / "literata/600SemiBold/Literata_600SemiBold.ttf"
+AUTHOR_FONT_PATH = FONT_DIRECTORY / "figtree/600SemiBold/Figtree_600SemiBold.ttf"
+
+SIDE_PIXELS = 100 * PIXELS_PER_PERCENT
+MAX_TITLE_WIDTH_PIXELS = 82 * PIXELS_PER_PERCENT
+MAX_TITLE_HEIGHT_PIXELS = 30 * PIXELS_PER_PERCENT
+MAX_TITLE_FONT_PIXELS = 13 * PIXELS_PER_PERCENT
+AUTHOR_FONT_PIXELS = 4.6 * PIXELS_PER_PERCENT
+MIN_TITLE_LINE_LENGTH = 13
+TITLE_FRACTION_PER_LINE = 0.6
+TEXT_COLOR = "#F0E8D8"
 
 
 def draw_cover(book: SampleBook) -> bytes:
-    """Return a JPEG of the book's title above a moon and two hills."""
-    hue = round(book.id * HUE_STEP_DEGREES) % 360
-    image = Image.new("RGB", (SIZE_PIXELS, SIZE_PIXELS), f"hsl({hue}, 34%, 22%)")
-    canvas = ImageDraw.Draw(image)
-    canvas.circle((280 + hue, 580), 110, fill="#D9B77E")
-    canvas.polygon(_trace_hill(660, phase=book.id), fill=f"hsl({hue}, 32%, 32%)")
-    canvas.polygon(_trace_hill(720, phase=book.id + 2), fill=f"hsl({hue}, 34%, 13%)")
-    title = textwrap.fill(anyascii(book.title), width=16)
-    canvas.text(
-        (MARGIN_PIXELS, MARGIN_PIXELS), title, "#ECE6DA", ImageFont.load_default(92), spacing=20
-    )
-    canvas.text(
-        (MARGIN_PIXELS, 800), anyascii(book.author).upper(), "#ECE6DA", ImageFont.load_default(40)
-    )
+    """Return a JPEG of the book's title above its scene. A book always gets the same image."""
+    palette = _build_palette(book.cover_hue)
+    gradient = ImageOps.colorize(Image.linear_gradient("L"), palette.sky, palette.horizon)
+    image = gradient.resize((SIDE_PIXELS, SIDE_PIXELS), Image.Resampling.NEAREST)
+    canvas = Canvas(ImageDraw.Draw(image), Random(book.id))  # noqa: S311 (only varies a drawing)
+    SCENES[book.cover_scene](canvas, palette)
+    canvas.draw_wave(84, amplitude=1.5, wavelength=110, color=palette.foreground)
+    _draw_title(canvas.drawing, book.title)
+    author_font = ImageFont.truetype(AUTHOR_FONT_PATH, AUTHOR_FONT_PIXELS)
+    canvas.drawing.text(convert_to_pixels((9, 89)), book.author.upper(), TEXT_COLOR, author_font)
     output = BytesIO()
-    image.save(output, "JPEG", quality=90)
+    image.save(output, "JPEG", quality=92)
     return output.getvalue()
 
 
-def _trace_hill(top_y: int, phase: float) -> list[tuple[float, float]]:
-    outline = [(x, top_y + 40 * math.sin(x / 150 + phase)) for x in range(0, SIZE_PIXELS + 1, 5)]
-    return [*outline, (SIZE_PIXELS, SIZE_PIXELS), (0, SIZE_PIXELS)]
+def _build_palette(hue: int) -> Palette:
+    return Palette(
+        sky=f"hsl({hue}, 36%, 18%)",
+        horizon=f"hsl({hue}, 34%, 32%)",
+        background=f"hsl({hue}, 28%, 38%)",
+        midground=f"hsl({hue}, 33%, 20%)",
+        foreground=f"hsl({hue}, 36%, 12%)",
+    )
+
+
+def _draw_title(drawing: ImageDraw.ImageDraw, title: str) -> None:
+    """Use the largest font size at which the wrapped title fits above the scene."""
+    line_length = max(MIN_TITLE_LINE_LENGTH, round(len(title) * TITLE_FRACTION_PER_LINE))
+    lines = textwrap.wrap(title, line_length)
+    font = ImageFont.truetype(TITLE_FONT_PATH, MAX_TITLE_FONT_PIXELS)
+    font_pixels = min(
+        MAX_TITLE_FONT_PIXELS,
+        MAX_TITLE_FONT_PIXELS * MAX_TITLE_WIDTH_PIXELS / max(map(font.getlength, lines)),
+        MAX_TITLE_HEIGHT_PIXELS / len(lines),
+    )
+    fitted_font = font.font_variant(size=font_pixels)
+    drawing.text(convert_to_pixels((9, 5)), "\n".join(lines), TEXT_COLOR, fitted_font, spacing=0)
