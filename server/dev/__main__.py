@@ -15,7 +15,7 @@ from pydantic import ValidationError
 
 from dev.app import create_dev_app
 from dev.database import prepare_database
-from dev.providers import answer_provider_request
+from dev.providers import handle_provider_request
 from dev.settings import DevSettings, build_local_settings
 from dev.smtp_sink import run_smtp_sink
 from dozemark.catalog.providers.errors import ProviderError
@@ -33,10 +33,10 @@ async def run_server(dev_settings: DevSettings, media_directory: Path) -> None:
             await serve_app(create_dev_app(settings, None, sink), dev_settings)
             sync_task.cancel()
         else:
-            stand_in = httpx.MockTransport(answer_provider_request)
-            async with open_services(settings, stand_in) as services:
+            mock_transport = httpx.MockTransport(handle_provider_request)
+            async with open_services(settings, mock_transport) as services:
                 await services.catalog_sync.sync_now(force_full=True)
-            await serve_app(create_dev_app(settings, stand_in, sink), dev_settings)
+            await serve_app(create_dev_app(settings, mock_transport, sink), dev_settings)
 
 
 async def sync_live_catalog(settings: Settings) -> None:
@@ -55,6 +55,8 @@ async def serve_app(app: FastAPI, dev_settings: DevSettings) -> None:
         raise SystemExit(
             f"Cannot start the API: {error.strerror}. Set PORT to a free port."
         ) from None
+    # asyncio omits this option for a socket that it did not create, delaying responses by 40 ms.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     host, port = listener.getsockname()
     print(f"API: http://{host}:{port}", flush=True)
     await uvicorn.Server(uvicorn.Config(app, log_level="warning")).serve([listener])

@@ -11,13 +11,13 @@ LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
 def create_dev_app(
-    settings: Settings, stand_in: httpx.AsyncBaseTransport | None, smtp_sink: SmtpSink
+    settings: Settings, mock_transport: httpx.AsyncBaseTransport | None, smtp_sink: SmtpSink
 ) -> FastAPI:
-    """Extend the production app. Without `stand_in`, it uses the live providers and their audio."""
-    app = create_app(settings, stand_in)
+    """Extend the production app. Without `mock_transport`, it uses the live providers."""
+    app = create_app(settings, mock_transport)
     app.state.smtp_sink = smtp_sink
     app.include_router(account_routes.router)
-    if stand_in:
+    if mock_transport:
         app.include_router(audio_routes.router)
         # The first matching route wins, and the book route must override the production one.
         app.routes.reverse()

@@ -1,5 +1,6 @@
 """Stand-ins for LibriVox and the Internet Archive that serve the sample catalog."""
 
+import asyncio
 import re
 from collections.abc import Sequence
 from datetime import timedelta
@@ -17,14 +18,14 @@ from dozemark.catalog.schemas import CatalogSource
 COLLECTION = "librivoxaudio"
 
 
-def answer_provider_request(request: httpx.Request) -> httpx.Response:
+async def handle_provider_request(request: httpx.Request) -> httpx.Response:
     books = BOOKS_BY_IDENTIFIER.values()
     match request.url.path.strip("/").split("/"):
         case ["api", "feed", "audiobooks"]:
             records = [
                 _build_record(book) for book in books if book.source is CatalogSource.LIBRIVOX
             ]
-            return answer_librivox_request(request, records)
+            return handle_librivox_request(request, records)
         case ["advancedsearch.php"]:
             query = request.url.params["q"]
             docs = [_build_metadata(book) for book in books if _matches_query(book, query)]
@@ -33,11 +34,12 @@ def answer_provider_request(request: httpx.Request) -> httpx.Response:
             book = BOOKS_BY_IDENTIFIER.get(identifier)
             return httpx.Response(200, json=_build_item(book) if book else {})
         case ["services", "img", identifier] if identifier in BOOKS_BY_IDENTIFIER:
-            return httpx.Response(200, content=draw_cover(BOOKS_BY_IDENTIFIER[identifier]))
+            cover = await asyncio.to_thread(draw_cover, BOOKS_BY_IDENTIFIER[identifier])
+            return httpx.Response(200, content=cover)
     return httpx.Response(404)
 
 
-def answer_librivox_request(request: httpx.Request, records: Sequence[object]) -> httpx.Response:
+def handle_librivox_request(request: httpx.Request, records: Sequence[object]) -> httpx.Response:
     offset = int(request.url.params["offset"])
     page = records[offset : offset + int(request.url.params["limit"])]
     if not page:

@@ -15,7 +15,7 @@ import uvicorn
 from sqlalchemy import func, select
 
 from dev.database import create_temporary_database
-from dev.providers import answer_librivox_request
+from dev.providers import handle_librivox_request
 from dev.settings import build_local_settings
 from dozemark.catalog.models import LibriVoxBook
 from dozemark.database import Database
@@ -83,12 +83,12 @@ def _serve_api(settings: Settings, listener: socket.socket) -> None:
 def _create_transport(records: Sequence[object]) -> httpx.MockTransport:
     """Stand in for a LibriVox that lists `records` and an Archive that finds nothing."""
 
-    def answer_request(request: httpx.Request) -> httpx.Response:
+    def build_response(request: httpx.Request) -> httpx.Response:
         if request.url.host == "librivox.org":
-            return answer_librivox_request(request, records)
+            return handle_librivox_request(request, records)
         return httpx.Response(200, json={"response": {"docs": []}})
 
-    return httpx.MockTransport(answer_request)
+    return httpx.MockTransport(build_response)
 
 
 def _read_page(path: Path) -> list[object]:

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.background_server import serve_in_background
-from dev.providers import answer_provider_request
+from dev.providers import handle_provider_request
 from dev.settings import UNREACHABLE_RATE_LIMIT
 from tests.support.processes import run_module
 
@@ -19,7 +19,7 @@ REVOKING_OPERATIONS = "signOut|deleteAccount"
 async def test_generated_requests_get_documented_responses(
     start_app, services, token, librivox, archive, selection
 ):
-    librivox.handler = archive.handler = answer_provider_request
+    librivox.handler = archive.handler = handle_provider_request
     await services.catalog_sync.sync_now()
     app = await start_app(
         codes_per_client_per_hour=UNREACHABLE_RATE_LIMIT,

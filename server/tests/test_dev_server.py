@@ -28,18 +28,28 @@ async def dev_client(dev_process):
         yield client
 
 
-async def test_sample_book_has_a_cover_and_downloadable_audio(dev_client):
+@pytest.fixture
+async def sample_book(dev_client):
     summary = (await dev_client.get("/discover/search?q=secret+garden")).json()["items"][0]
-    book = (await dev_client.get(f"/discover/book/librivox/{summary['id']}")).json()
-    section = book["sections"][0]
+    return (await dev_client.get(f"/discover/book/librivox/{summary['id']}")).json()
+
+
+async def test_sample_audio_downloads_from_the_dev_server(dev_client, sample_book):
+    section = sample_book["sections"][0]
     assert section["url"].startswith(str(dev_client.base_url))
     assert len((await dev_client.get(section["url"])).content) == section["sizeBytes"]
-    assert (await dev_client.get(book["coverUrl"])).headers["Content-Type"] == "image/jpeg"
 
 
-async def test_dev_routes_control_premium_and_tokens(dev_client):
+async def test_sample_book_has_a_cover(dev_client, sample_book):
+    assert (await dev_client.get(sample_book["coverUrl"])).headers["Content-Type"] == "image/jpeg"
+
+
+async def test_dev_purchase_lasts_until_expire_premium(dev_client):
     assert (await dev_client.post("/dev/purchase", json={"plan": "annual"})).json()["premium"]
     assert not (await dev_client.post("/dev/expire-premium")).json()["premium"]
+
+
+async def test_expire_tokens_revokes_the_callers_token(dev_client):
     await dev_client.post("/dev/expire-tokens")
     assert (await dev_client.get("/discover/book/librivox/1")).status_code == 401
 

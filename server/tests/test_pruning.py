@@ -4,7 +4,7 @@ from dozemark.auth.models import SignInCode, UserSession
 from dozemark.catalog.models import ArchiveCacheEntry, SyncRun
 from dozemark.pruning import prune_expired_rows
 from dozemark.rate_limits import RateLimitCounter
-from tests.support.helpers import EMAIL, count_rows, move_into_past
+from tests.support.helpers import EMAIL, backdate_rows, count_rows
 from tests.support.providers import build_record
 
 
@@ -24,7 +24,7 @@ async def test_rows_are_pruned_only_after_they_expire(client, services, column):
     await prune_expired_rows(services.database)
     assert await count_rows(services.database, column.class_) > 0
 
-    await move_into_past(services.database, column, days=366)
+    await backdate_rows(services.database, column, days=366)
     await prune_expired_rows(services.database)
     assert await count_rows(services.database, column.class_) == 0
 
@@ -32,6 +32,6 @@ async def test_rows_are_pruned_only_after_they_expire(client, services, column):
 async def test_old_sync_runs_are_pruned_except_the_latest(services, sync_records):
     for _ in range(2):
         await sync_records(build_record(1))
-        await move_into_past(services.database, SyncRun.finished_at, days=100)
+        await backdate_rows(services.database, SyncRun.finished_at, days=100)
     await prune_expired_rows(services.database)
     assert await count_rows(services.database, SyncRun) == 1

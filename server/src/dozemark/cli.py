@@ -58,24 +58,24 @@ def grant_premium(
 ) -> None:
     """Give an account Premium, starting now."""
 
-    async def grant(services: Services) -> None:
+    async def run_grant(services: Services) -> None:
         user_id = await _get_user_id(services, email)
         await services.entitlements.grant_premium(user_id, plan, timedelta(days) if days else None)
         entitlement = await services.entitlements.get_entitlement(user_id)
         typer.echo(f"{email} has Premium until {entitlement.expires_at:%Y-%m-%d}.")
 
-    _run_command(grant)
+    _run_command(run_grant)
 
 
 @app.command()
 def revoke_premium(email: EmailArgument) -> None:
     """End an account's Premium now."""
 
-    async def revoke(services: Services) -> None:
+    async def run_revocation(services: Services) -> None:
         await services.entitlements.revoke_premium(await _get_user_id(services, email))
         typer.echo(f"{email} no longer has Premium.")
 
-    _run_command(revoke)
+    _run_command(run_revocation)
 
 
 @app.command()

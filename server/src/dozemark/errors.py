@@ -117,9 +117,11 @@ async def _handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 async def _handle_validation_error(
     _request: Request, error: RequestValidationError
 ) -> JSONResponse:
-    problems = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
-    code = ErrorCode.INVALID_EMAIL if "body.email" in problems else ErrorCode.INVALID_REQUEST
-    message = "; ".join(f"{location}: {problem}" for location, problem in problems.items())
+    messages_by_field = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
+    code = (
+        ErrorCode.INVALID_EMAIL if "body.email" in messages_by_field else ErrorCode.INVALID_REQUEST
+    )
+    message = "; ".join(f"{field}: {text}" for field, text in messages_by_field.items())
     return ApiError(code, message).to_response()
 
 

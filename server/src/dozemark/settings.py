@@ -92,5 +92,5 @@ def load_settings() -> Settings:
 
 
 def format_settings_error(error: ValidationError) -> str:
-    problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-    return f"Invalid settings. {'; '.join(problems)}"
+    messages = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+    return f"Invalid settings. {'; '.join(messages)}"

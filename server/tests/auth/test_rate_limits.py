@@ -4,7 +4,7 @@ from collections import Counter
 import pytest
 
 from dozemark.rate_limits import RateLimitCounter
-from tests.support.helpers import EMAIL, get_error, move_into_past
+from tests.support.helpers import EMAIL, backdate_rows, get_error
 
 
 async def post_code_request(client, email=EMAIL):
@@ -18,10 +18,10 @@ async def test_address_limit_holds_across_processes_and_clients(create_client, s
     assert len(smtp_sink.messages) == 10
 
 
-async def test_refusal_says_when_to_retry(create_client, services):
+async def test_refusal_sets_retry_after(create_client, services):
     client = await create_client(codes_per_address_per_hour=1)
     await post_code_request(client)
-    await move_into_past(services.database, RateLimitCounter.expires_at, minutes=50)
+    await backdate_rows(services.database, RateLimitCounter.expires_at, minutes=50)
     response = await post_code_request(client)
     assert 0 < response.json()["retryAfterSec"] == int(response.headers["Retry-After"]) <= 600
 
@@ -29,7 +29,7 @@ async def test_refusal_says_when_to_retry(create_client, services):
 async def test_limit_resets_after_an_hour(create_client, services):
     client = await create_client(codes_per_address_per_hour=1)
     await post_code_request(client)
-    await move_into_past(services.database, RateLimitCounter.expires_at, hours=1)
+    await backdate_rows(services.database, RateLimitCounter.expires_at, hours=1)
     assert [(await post_code_request(client)).status_code for _ in range(2)] == [200, 429]
 
 

@@ -6,7 +6,7 @@ import pytest
 from pydantic import SecretStr
 
 from dozemark.auth.models import SignInCode, User
-from tests.support.helpers import EMAIL, build_auth_header, count_rows, get_error, move_into_past
+from tests.support.helpers import EMAIL, backdate_rows, build_auth_header, count_rows, get_error
 
 
 def build_wrong_code(code):
@@ -45,7 +45,7 @@ async def test_malformed_address_is_refused(anonymous_client, smtp_sink, email):
 
 
 @pytest.mark.parametrize("path", ["/auth/code", "/auth/verify"])
-async def test_reply_does_not_reveal_whether_an_account_exists(anonymous_client, token, path):
+async def test_response_does_not_reveal_whether_an_account_exists(anonymous_client, token, path):
     known = await anonymous_client.post(path, json={"email": EMAIL, "code": "123456"})
     unknown = await anonymous_client.post(path, json={"email": "new@example.com", "code": "123456"})
     assert (known.status_code, known.content) == (unknown.status_code, unknown.content)
@@ -67,7 +67,7 @@ async def test_code_expires_after_ten_minutes(
     services, request_code, verify_code, age_minutes, expected_error
 ):
     code = await request_code()
-    await move_into_past(services.database, SignInCode.expires_at, minutes=age_minutes)
+    await backdate_rows(services.database, SignInCode.expires_at, minutes=age_minutes)
     assert (await verify_code(code)).json().get("code") == expected_error
 
 
@@ -100,7 +100,7 @@ async def test_stored_hash_depends_on_the_secret(create_client, request_code):
     assert get_error(response) == (400, "wrong_code")
 
 
-async def test_logs_hold_no_code_or_token(anonymous_client, request_code, verify_code, caplog):
+async def test_logs_contain_no_code_or_token(anonymous_client, request_code, verify_code, caplog):
     caplog.set_level(logging.WARNING, "mail.log")  # The SMTP sink's own log.
     caplog.set_level(logging.INFO, "sqlalchemy.engine")
     caplog.set_level(logging.DEBUG)

@@ -4,7 +4,7 @@ import pytest
 
 from dozemark.catalog.archive_cache import MAX_CONCURRENT_REQUESTS
 from dozemark.catalog.models import ArchiveCacheEntry
-from tests.support.helpers import get_error, move_into_past, wait_for_row_count
+from tests.support.helpers import backdate_rows, get_error, wait_for_row_count
 from tests.support.providers import (
     PROVIDER_FAILURES,
     build_item,
@@ -90,7 +90,7 @@ async def test_repeated_search_is_cached(search_ids, archive):
 
 async def test_stale_result_is_refreshed(search_ids, archive, services):
     await search_ids("harbor")
-    await move_into_past(services.database, ArchiveCacheEntry.fetched_at, hours=13)
+    await backdate_rows(services.database, ArchiveCacheEntry.fetched_at, hours=13)
     archive.docs = [{"identifier": "tides"}]
     assert await search_ids("harbor") == ["tides"]
 
@@ -98,7 +98,7 @@ async def test_stale_result_is_refreshed(search_ids, archive, services):
 async def test_stale_result_is_served_during_an_outage(search_ids, archive, services):
     archive.docs = [{"identifier": "tides"}]
     await search_ids("harbor")
-    await move_into_past(services.database, ArchiveCacheEntry.fetched_at, days=2)
+    await backdate_rows(services.database, ArchiveCacheEntry.fetched_at, days=2)
     archive.handler = respond_with(503)
     assert await search_ids("harbor") == ["tides"]
 
@@ -124,7 +124,7 @@ async def test_slow_archive_is_skipped_and_serves_the_next_search(
 
     async def respond_late(request):
         await may_respond.wait()
-        return archive.answer_request(request)
+        return archive.build_response(request)
 
     archive.handler = respond_late
     archive.docs = [{"identifier": "tides"}]
@@ -154,7 +154,7 @@ async def test_stalled_searches_do_not_block_a_book_request(
     async def stall_searches(request):
         if request.url.path == "/advancedsearch.php":
             await asyncio.Event().wait()
-        return archive.answer_request(request)
+        return archive.build_response(request)
 
     await sync_records(build_record(1, "Lighthouse Keepers"))
     archive.handler = stall_searches

@@ -84,8 +84,14 @@ async def test_removing_a_collection_hides_its_cached_books(create_client, clien
 
 
 @pytest.mark.parametrize("failure", PROVIDER_FAILURES)
-async def test_archive_failure_is_reported_and_not_cached(client, archive, failure):
+async def test_archive_failure_is_reported(client, archive, failure):
     archive.handler = PROVIDER_FAILURES[failure]
     assert get_error(await client.get(ARCHIVE_BOOK_URL)) == (503, "provider_unavailable")
+
+
+@pytest.mark.parametrize("failure", PROVIDER_FAILURES)
+async def test_archive_failure_is_not_cached(client, archive, failure):
+    archive.handler = PROVIDER_FAILURES[failure]
+    await client.get(ARCHIVE_BOOK_URL)
     archive.handler = respond_with(200, json=build_item())
     assert (await client.get(ARCHIVE_BOOK_URL)).status_code == 200

@@ -7,7 +7,7 @@ import pytest
 from dozemark.catalog.models import LibriVoxBook, SyncRun
 from dozemark.catalog.providers.errors import ProviderError
 from dozemark.services import open_services
-from tests.support.helpers import count_rows, move_into_past
+from tests.support.helpers import backdate_rows, count_rows
 from tests.support.providers import PROVIDER_FAILURES, build_record, build_records, respond_with
 
 
@@ -29,8 +29,9 @@ async def test_sync_ends_at_the_404_after_the_last_page(services, librivox):
     assert librivox.list_parameter_values("offset") == ["0", "3"]
 
 
-async def test_unfinished_and_malformed_records_are_skipped(sync_records, search_ids):
-    await sync_records(build_record(1, url_iarchive=""), {"id": "x"}, [], build_record(4))
+@pytest.mark.parametrize("record", [build_record(1, url_iarchive=""), {"id": "x"}, []])
+async def test_unusable_record_is_skipped(sync_records, search_ids, record):
+    await sync_records(record, build_record(4))
     assert await search_ids() == ["4"]
 
 
@@ -43,13 +44,13 @@ async def test_edit_replaces_the_indexed_words(sync_records, search_ids):
 async def test_failed_run_resumes_at_its_offset(services, librivox):
     def fail_after_first_page(request):
         is_first_page = request.url.params["offset"] == "0"
-        return librivox.answer_request(request) if is_first_page else httpx.Response(500)
+        return librivox.build_response(request) if is_first_page else httpx.Response(500)
 
     librivox.records = build_records(501)
     librivox.handler = fail_after_first_page
     with pytest.raises(ProviderError):
         await services.catalog_sync.sync_now()
-    librivox.handler = librivox.answer_request
+    librivox.handler = librivox.build_response
     librivox.requests.clear()
     await services.catalog_sync.sync_if_due()
     assert librivox.list_parameter_values("offset") == ["490", "501"]
@@ -113,7 +114,7 @@ async def test_concurrent_scheduled_syncs_run_once(services, librivox):
 
 async def test_daily_sync_adds_releases_with_a_two_day_overlap(sync_records, services, librivox):
     await sync_records(*build_records(1))
-    await move_into_past(services.database, SyncRun.started_at, days=1)
+    await backdate_rows(services.database, SyncRun.started_at, days=1)
     librivox.records = build_records(40)[1:]
     await services.catalog_sync.sync_if_due()
     since = datetime.fromtimestamp(int(librivox.list_parameter_values("since")[0]), UTC)
@@ -123,7 +124,7 @@ async def test_daily_sync_adds_releases_with_a_two_day_overlap(sync_records, ser
 
 async def test_full_copy_is_repeated_after_a_week(sync_records, services, librivox):
     await sync_records(build_record(1))
-    await move_into_past(services.database, SyncRun.started_at, days=7)
+    await backdate_rows(services.database, SyncRun.started_at, days=7)
     await services.catalog_sync.sync_if_due()
     assert librivox.list_parameter_values("since") == [None, None]
 
@@ -132,7 +133,7 @@ async def test_withdrawal_during_a_run_does_not_remove_another_book(
     sync_records, services, librivox, client
 ):
     def withdraw_first_book_after_first_page(request):
-        response = librivox.answer_request(request)
+        response = librivox.build_response(request)
         librivox.records = build_records(502)[1:]
         return response
 
@@ -151,7 +152,7 @@ async def test_nul_character_does_not_stop_the_sync(sync_records, search_ids, fi
 async def test_failed_year_does_not_stop_later_download_counts(sync_records, search_ids, archive):
     def fail_for_first_year(request):
         is_first_year = "[2005" in request.url.params["q"]
-        return httpx.Response(500) if is_first_year else archive.answer_request(request)
+        return httpx.Response(500) if is_first_year else archive.build_response(request)
 
     archive.handler = fail_for_first_year
     archive.docs = [{"identifier": "item_2", "downloads": 90}]

@@ -2,7 +2,7 @@ import pytest
 
 from dozemark.entitlement.models import EntitlementRecord
 from dozemark.entitlement.schemas import PlanId
-from tests.support.helpers import move_into_past
+from tests.support.helpers import backdate_rows
 
 
 async def get_trial_eligibility(client):
@@ -17,7 +17,7 @@ async def test_new_account_has_no_premium(client):
 @pytest.mark.parametrize(("age_days", "expected_plan"), [(30, "monthly"), (31, None)])
 async def test_premium_lasts_one_period(client, services, user_id, age_days, expected_plan):
     await services.entitlements.grant_premium(user_id, PlanId.MONTHLY)
-    await move_into_past(services.database, EntitlementRecord.expires_at, days=age_days)
+    await backdate_rows(services.database, EntitlementRecord.expires_at, days=age_days)
     body = (await client.get("/entitlement")).json()
     assert (body["premium"], body["plan"]) == (expected_plan is not None, expected_plan)
 

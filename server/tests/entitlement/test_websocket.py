@@ -51,9 +51,14 @@ async def wait_for_close_code(websocket):
     return websocket.close_code
 
 
-async def test_grant_and_revocation_from_another_process_are_pushed(websocket, services, user_id):
+async def test_grant_from_another_process_is_pushed(websocket, services, user_id):
     await services.entitlements.grant_premium(user_id, PlanId.ANNUAL)
     assert (await wait_for_entitlement(websocket, premium=True))["plan"] == "annual"
+
+
+async def test_revocation_from_another_process_is_pushed(websocket, services, user_id):
+    await services.entitlements.grant_premium(user_id, PlanId.ANNUAL)
+    await wait_for_entitlement(websocket, premium=True)
     await services.entitlements.revoke_premium(user_id)
     assert (await wait_for_entitlement(websocket, premium=False))["plan"] is None
 
@@ -104,7 +109,7 @@ async def test_malformed_first_message_closes_the_socket(open_socket, message):
     assert await wait_for_close_code(websocket) == 1008
 
 
-async def test_database_outage_asks_the_client_to_retry(open_socket, token, closed_port):
+async def test_database_outage_closes_the_socket_with_a_retry_code(open_socket, token, closed_port):
     websocket = await open_socket(database_url=f"postgresql://127.0.0.1:{closed_port}/dozemark")
     await send_token(websocket, token)
     assert await wait_for_close_code(websocket) == 1013

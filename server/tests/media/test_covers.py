@@ -21,12 +21,12 @@ def encode_png(width, height):
 
 
 def redirect_to(location):
-    def answer_request(request):
+    def build_response(request):
         if request.url == location:
             return httpx.Response(200, content=encode_png(10, 10))
         return httpx.Response(302, headers={"Location": location})
 
-    return answer_request
+    return build_response
 
 
 UNUSABLE_SOURCES = {
@@ -45,10 +45,14 @@ async def load_catalog(sync_records, archive):
     archive.handler = respond_with(200, content=encode_png(1800, 1200))
 
 
-async def test_cover_is_a_resized_jpeg_with_cache_headers(anonymous_client):
+async def test_cover_is_a_resized_jpeg(anonymous_client):
     response = await anonymous_client.get(COVER_URL)
     image = Image.open(BytesIO(response.content))
     assert (image.format, image.size) == ("JPEG", (600, 400))
+
+
+async def test_cover_is_cacheable_for_a_year(anonymous_client):
+    response = await anonymous_client.get(COVER_URL)
     assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
 
 

@@ -15,7 +15,7 @@ def build_auth_header(token):
     return {"Authorization": f"Bearer {token}"}
 
 
-async def move_into_past(database, column, **duration):
+async def backdate_rows(database, column, **duration):
     """Subtract `duration` from a timestamp column in every row."""
     async with database.begin() as session:
         await session.execute(

@@ -4,7 +4,7 @@ import inspect
 
 import httpx
 
-from dev.providers import answer_librivox_request
+from dev.providers import handle_librivox_request
 
 
 def build_section(number, **overrides):
@@ -79,9 +79,9 @@ class FakeProvider:
 
     def __init__(self):
         self.requests = []
-        self.handler = self.answer_request
+        self.handler = self.build_response
 
-    def answer_request(self, request):
+    def build_response(self, request):
         raise NotImplementedError
 
     async def handle_request(self, request):
@@ -96,15 +96,15 @@ class FakeProvider:
 class FakeLibriVox(FakeProvider):
     records = ()
 
-    def answer_request(self, request):
-        return answer_librivox_request(request, self.records)
+    def build_response(self, request):
+        return handle_librivox_request(request, self.records)
 
 
 class FakeArchive(FakeProvider):
     docs = ()
     item = None
 
-    def answer_request(self, request):
+    def build_response(self, request):
         if request.url.path.startswith("/metadata/"):
             return httpx.Response(200, json=self.item or {})
         return httpx.Response(200, json={"response": {"docs": self.docs}})

@@ -45,16 +45,16 @@ class SignInCodeService:
         )
         async with self._database.begin() as session:
             # The row lock serializes concurrent attempts.
-            stored = await session.get(SignInCode, email, with_for_update=True)
-            if stored is None or stored.expires_at <= datetime.now(UTC):
+            stored_code = await session.get(SignInCode, email, with_for_update=True)
+            if stored_code is None or stored_code.expires_at <= datetime.now(UTC):
                 raise ApiError(ErrorCode.EXPIRED_CODE, "The address has no valid code.")
-            if stored.failed_attempt_count < MAX_ATTEMPT_COUNT:
-                if hmac.compare_digest(stored.code_hash, self._hash_code(email, code)):
-                    await session.delete(stored)
+            if stored_code.failed_attempt_count < MAX_ATTEMPT_COUNT:
+                if hmac.compare_digest(stored_code.code_hash, self._hash_code(email, code)):
+                    await session.delete(stored_code)
                     return
-                stored.failed_attempt_count += 1
+                stored_code.failed_attempt_count += 1
         # Raised after the commit, so that the failed attempt is counted.
-        if stored.failed_attempt_count < MAX_ATTEMPT_COUNT:
+        if stored_code.failed_attempt_count < MAX_ATTEMPT_COUNT:
             raise ApiError(ErrorCode.WRONG_CODE, "The code does not match.")
         raise ApiError(
             ErrorCode.TOO_MANY_ATTEMPTS, f"The code is locked after {MAX_ATTEMPT_COUNT} attempts."

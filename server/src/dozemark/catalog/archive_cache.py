@@ -34,7 +34,7 @@ logger = logging.getLogger(__name__)
 
 
 class CachedArchive:
-    """Caches the Archive's answers in PostgreSQL, and serves a stale one when a refresh fails."""
+    """Caches the Archive's responses in PostgreSQL, and serves a stale one if a refresh fails."""
 
     def __init__(self, database: Database, archive: ArchiveClient) -> None:
         self._database = database

@@ -38,13 +38,13 @@ async def find_corrections(database: Database, words: list[str]) -> Corrections:
     rows = await database.execute(SELECT_KNOWN_WORDS, {"words": candidates})
     known_words = set(rows.scalars())
     # When every word is known, a typo may have produced another valid word.
-    suspect_words = [word for word in candidates if word not in known_words] or candidates
-    if len(suspect_words) > MAX_CORRECTED_WORD_COUNT:
+    possible_typos = [word for word in candidates if word not in known_words] or candidates
+    if len(possible_typos) > MAX_CORRECTED_WORD_COUNT:
         return {}
     return {
-        word: similar
-        for word in suspect_words
-        if (similar := await _find_similar_words(database, word))
+        word: similar_words
+        for word in possible_typos
+        if (similar_words := await _find_similar_words(database, word))
     }
 
 

@@ -32,7 +32,7 @@ async def store_records(
 
 
 async def remove_withdrawn_books(session: AsyncSession, run_started_at: datetime) -> None:
-    """Delete the books that a full run did not see, unless their number suggests an outage."""
+    """Delete the books that a full run did not list, unless their number suggests an outage."""
     is_missing = LibriVoxBook.synced_at < run_started_at
     counts = select(func.count().filter(is_missing), func.count()).select_from(LibriVoxBook)
     missing_count, book_count = (await session.execute(counts)).one()
