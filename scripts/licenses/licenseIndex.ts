@@ -1,7 +1,7 @@
 import type { PackageLicense } from "./packageLicenses";
 
 interface LicenseIndex {
-  packages: { name: string; license: string; paragraphIndexes: number[] }[];
+  packages: (Omit<PackageLicense, "text"> & { paragraphIndexes: number[] })[];
   paragraphs: string[];
 }
 
@@ -19,9 +19,8 @@ export function buildLicenseIndex(licenses: PackageLicense[]): LicenseIndex {
   const paragraphs = [
     ...new Set(licenses.flatMap(({ text }) => splitParagraphs(text))),
   ];
-  const packages = licenses.map(({ name, license, text }) => ({
-    name,
-    license,
+  const packages = licenses.map(({ text, ...fields }) => ({
+    ...fields,
     paragraphIndexes: splitParagraphs(text).map((paragraph) =>
       paragraphs.indexOf(paragraph),
     ),

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { formatStandardLicense } from "./standardLicenses";
+
 /** Dependencies of Expo and React Native that run only at build time. They and their own dependencies are not in the app. */
 const BUILD_TOOL_PATTERN = new RegExp(
   [
@@ -26,7 +28,7 @@ type LockedPackages = Record<string, LockedPackage>;
 export interface PackageLicense {
   name: string;
   license: string;
-  /** Empty when the package ships no license file. */
+  url: string;
   text: string;
 }
 
@@ -79,8 +81,11 @@ export function listPackageLicenses(
       if (license === undefined) {
         throw new Error(`package-lock.json names no license for ${directory}`);
       }
-      const text = readLicenseText(path.join(projectDirectory, directory));
-      licensesByName.set(name, { name, license, text });
+      const text =
+        readLicenseText(path.join(projectDirectory, directory)) ||
+        formatStandardLicense(license, `the authors of ${name}`);
+      const url = `https://www.npmjs.com/package/${name}`;
+      licensesByName.set(name, { name, license, url, text });
       directories.add(directory);
     }
   }
