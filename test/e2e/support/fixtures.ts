@@ -17,6 +17,9 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
       }
     });
 
+    // Disconnects Fast Refresh, so that saving a file does not reload the page under test.
+    await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+
     const app = new PreviewPage(page);
     await app.launchApp();
     await app.setTime("2027-01-08T22:41:00Z");

@@ -1,8 +1,9 @@
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { test as baseTest } from "../../e2e/support/fixtures";
+import { findAccessibilityViolations } from "./accessibilityAudit";
 
 const {
   SCREENSHOT_DIRECTORY = "test-results/screenshots",
@@ -57,7 +58,7 @@ export const test = baseTest.extend<{
     await provideFixture(page);
   },
 
-  /** Writes `<name>-light.png` and `<name>-dark.png`, where `name` is `<screen>-<state>`. */
+  /** Audits the screen and writes `<name>-light.png` and `<name>-dark.png`, where `name` is `<screen>-<state>`. */
   captureScreen: async ({ app: { page } }, provideFixture) => {
     await provideFixture(async (name) => {
       // Holds the clock, so that a toast does not expire between the two captures.
@@ -73,6 +74,9 @@ export const test = baseTest.extend<{
           path: path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`),
           style: ".panel-toggle { display: none }",
         });
+        expect
+          .soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`)
+          .toEqual([]);
       }
       await page.evaluate(() => window.preview.platform.clock.releaseTime());
     });
