@@ -17,7 +17,9 @@ async function generateFiles(): Promise<Map<string, string>> {
       encoding: "utf8",
     },
   );
-  const types = COMMENT_HEADER + astToString(await openapiTS(document));
+  const types =
+    COMMENT_HEADER +
+    astToString(await openapiTS(document, { enumValues: true }));
   return new Map([
     [DOCUMENT_PATH, document],
     [TYPES_PATH, types],
