@@ -1,6 +1,9 @@
+import shutil
+
 import pytest
 
 from dozemark.settings import load_settings
+from tests.support.processes import SERVER_DIRECTORY
 
 pytestmark = pytest.mark.usefixtures("environment")
 
@@ -35,3 +38,10 @@ def test_collections_are_comma_separated(monkeypatch):
 
 def test_smtp_uses_tls_by_default():
     assert load_settings().smtp_security == "starttls"
+
+
+def test_example_file_needs_only_a_secret(monkeypatch):
+    for name in ("DATABASE_URL", "SMTP_HOST", "SMTP_SENDER"):
+        monkeypatch.delenv(name)
+    shutil.copy(SERVER_DIRECTORY / ".env.example", ".env")
+    assert load_settings().smtp_host == "smtp.example.com"
