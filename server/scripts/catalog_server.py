@@ -11,6 +11,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
+import psutil
 import uvicorn
 from sqlalchemy import func, select
 
@@ -30,6 +31,7 @@ STARTUP_TIMEOUT_SEC = 120
 @dataclass(frozen=True)
 class CatalogServer:
     origin: str
+    process: psutil.Process
     token: str
     database: Database
 
@@ -38,6 +40,10 @@ class CatalogServer:
         return httpx.AsyncClient(
             base_url=self.origin, headers=headers, timeout=REQUEST_TIMEOUT_SEC, trust_env=False
         )
+
+    def get_cpu_time_ms(self) -> float:
+        cpu_times = self.process.cpu_times()
+        return (cpu_times.user + cpu_times.system) * 1000
 
     async def count_books(self) -> int:
         rows = await self.database.execute(select(func.count(LibriVoxBook.id)))
@@ -49,27 +55,27 @@ async def run_catalog_server(page_paths: list[Path]) -> AsyncIterator[CatalogSer
     records = [record for path in page_paths for record in _read_page(path)]
     with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
         settings = build_local_settings(database_url, Path(media_directory))
-        with _run_api_process(settings) as origin:
+        with _run_api_process(settings) as (origin, process):
             async with open_services(settings, _create_transport(records)) as services:
                 await services.catalog_sync.sync_now()
                 # Garbage collection over the parsed pages would distort later timings.
                 records.clear()
                 session = await services.accounts.create_session("listener@example.com")
-                server = CatalogServer(origin, session.token, services.database)
+                server = CatalogServer(origin, process, session.token, services.database)
                 async with server.create_client() as client:
                     (await client.get("/health", timeout=STARTUP_TIMEOUT_SEC)).raise_for_status()
                 yield server
 
 
 @contextmanager
-def _run_api_process(settings: Settings) -> Iterator[str]:
-    """Serve the API from a child process on a free loopback port, and yield its origin."""
+def _run_api_process(settings: Settings) -> Iterator[tuple[str, psutil.Process]]:
+    """Serve the API on a free loopback port, and yield its origin and its process."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         context = multiprocessing.get_context("spawn")
         process = context.Process(target=_serve_api, args=(settings, listener))
         process.start()
         try:
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+            yield f"http://127.0.0.1:{listener.getsockname()[1]}", psutil.Process(process.pid)
         finally:
             process.terminate()
             process.join()

@@ -41,6 +41,8 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        # Unlike httptools, h11 limits the size of request headers.
+        http="h11",
         # The app applies the proxy headers itself.
         proxy_headers=False,
         ws_max_size=MAX_BODY_BYTES,
