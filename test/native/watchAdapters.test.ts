@@ -189,9 +189,41 @@ describe("commands", () => {
 
 describe("launching the watch app", () => {
   test("happens once when measurement starts", async () => {
-    await openMeasuringAdapters().clock.advanceTime(300_000);
+    await openMeasuringAdapters().clock.advanceTime(44_000);
 
     expect(mockWatchModule.launchWatchApp).toHaveBeenCalledTimes(1);
+  });
+
+  test("repeats once when no report follows", async () => {
+    await openMeasuringAdapters().clock.advanceTime(300_000);
+
+    expect(mockWatchModule.launchWatchApp).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    ["repeats once when the reports stop", examples.reportMeasuring, 2],
+    ["does not repeat after a denial", examples.reportPermissionDenied, 1],
+  ])("%s", async (_name, report, expectedCount) => {
+    const { clock } = openMeasuringAdapters();
+    emitWatchMessage(report.body);
+
+    await clock.advanceTime(300_000);
+
+    expect(mockWatchModule.launchWatchApp).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test.each([
+    ["is skipped when the link returns to a measuring watch", 300_000, 1],
+    ["repeats when the link returns after the watch has stopped", 1_800_000, 2],
+  ])("%s", (_name, outageDurationMs, expectedCount) => {
+    const { clock } = openMeasuringAdapters();
+    emitWatchMessage(examples.reportMeasuring.body);
+    emitLinkStatus("unreachable");
+    clock.setTime(TIME_MS + outageDurationMs);
+
+    emitLinkStatus("connected");
+
+    expect(mockWatchModule.launchWatchApp).toHaveBeenCalledTimes(expectedCount);
   });
 
   test("waits until the watch is reachable", () => {

@@ -54,6 +54,12 @@ export function createWatchAdapters(
     }
   }
 
+  function launchApp(): void {
+    transport
+      .launchWatchApp()
+      .catch(() => events.emitEvent("failed", "launchRefused"));
+  }
+
   /** Launches once per start of playback or reconnect, because a launch can light the watch's screen. */
   function launchAppIfNeeded(): void {
     const isNightPlaying = shouldMeasure && display?.playback?.isPlaying;
@@ -62,9 +68,7 @@ export function createWatchAdapters(
     } else if (state.reportsExpectedSinceMs === null) {
       state.reportsExpectedSinceMs = clock.getTimeMs();
       if (!isWatchMeasuring(state, clock.getTimeMs())) {
-        transport
-          .launchWatchApp()
-          .catch(() => events.emitEvent("failed", "launchRefused"));
+        launchApp();
       }
     }
   }
@@ -74,9 +78,14 @@ export function createWatchAdapters(
     launchAppIfNeeded();
     const previousStatus = status;
     status = deriveWatchStatus(state, clock.getTimeMs());
-    if (status !== previousStatus) {
-      events.emitEvent("statusChanged", status);
+    if (status === previousStatus) {
+      return;
     }
+    if (status === "unreachable" && state.linkStatus === "connected") {
+      // The reports timed out: the launch was lost, or the system ended the watch app.
+      launchApp();
+    }
+    events.emitEvent("statusChanged", status);
   }
 
   function handleReport({ sensorStatus, batches }: WatchReport): void {

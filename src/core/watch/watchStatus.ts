@@ -1,9 +1,13 @@
 import type { WatchStatus } from "../platform/WatchConnection";
+import { MS_PER_MINUTE } from "../time/constants";
 import type { WatchReport } from "./messages";
 import type { LinkStatus } from "./WatchTransport";
 
 /** A measuring watch reports every 10 s. */
 const REPORT_TIMEOUT_MS = 45_000;
+
+/** A watch that has lost the phone keeps measuring for this long. */
+const MEASUREMENT_TIMEOUT_MS = 30 * MS_PER_MINUTE;
 
 export interface ConnectionState {
   linkStatus: LinkStatus;
@@ -27,7 +31,8 @@ export function isWatchMeasuring(
   timeMs: number,
 ): boolean {
   return (
-    sensorStatus === "measuring" && timeMs - lastReportAtMs < REPORT_TIMEOUT_MS
+    sensorStatus === "measuring" &&
+    timeMs - lastReportAtMs < MEASUREMENT_TIMEOUT_MS
   );
 }
 
