@@ -61,6 +61,17 @@ test("reports a route change without a native event on the next tick", () => {
   expect(listener.mock.calls).toEqual([[SPEAKER_ROUTE]]);
 });
 
+test("reports a new route before the Play that its speaker sends", () => {
+  const listener = jest.fn();
+  const session = createSession();
+  session.addListener("routeChanged", listener);
+  session.addListener("remoteCommand", listener);
+  setCurrentRoute(SPEAKER_ROUTE);
+  emitNativeEvent("onRemoteCommand", { type: "play" });
+
+  expect(listener.mock.calls).toEqual([[SPEAKER_ROUTE], [{ type: "play" }]]);
+});
+
 test("rejects when the system refuses the session", async () => {
   audioSessionModule.activateSession.mockRejectedValueOnce(
     new Error("Audio focus was refused"),

@@ -33,9 +33,11 @@ function observeSession(clock: Clock): EventSource<AudioSessionEvents> {
   NativeAudioSession.onInterruptionEnded((event) =>
     emitEvent("interruptionEnded", event),
   );
-  NativeAudioSession.onRemoteCommand((command) =>
-    emitEvent("remoteCommand", command),
-  );
+  NativeAudioSession.onRemoteCommand((command) => {
+    // The Play that a speaker sends as it connects can arrive before the route event.
+    reportRouteChange();
+    emitEvent("remoteCommand", command);
+  });
   NativeAudioSession.onRemoteSeek(({ chapterPositionSec }) =>
     emitEvent("remoteCommand", { type: "seek", chapterPositionSec }),
   );
