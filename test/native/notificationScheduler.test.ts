@@ -52,6 +52,17 @@ test.each([
   },
 );
 
+test("does not request a permission that is already granted", async () => {
+  notifeeModule.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
+
+  expect(await createNativeNotificationScheduler().requestPermission()).toBe(
+    true,
+  );
+  expect(notifeeModule.requestPermission).not.toHaveBeenCalled();
+});
+
 test("reports a press but not a delivery", () => {
   const listener = observePresses();
   emitNotifeeEvent(EventType.DELIVERED);

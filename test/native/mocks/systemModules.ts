@@ -42,6 +42,7 @@ export const systemModules = {
     createChannel: jest.fn(async () => undefined),
     createTriggerNotification: jest.fn(async () => undefined),
     getInitialNotification: jest.fn(async (): Promise<object | null> => null),
+    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 0 })),
     requestPermission: jest.fn(),
   },
   RNCConfigModule: { getConfig: () => ({ config: {} }) },

@@ -2,6 +2,7 @@ import notifee, {
   AuthorizationStatus,
   type Event,
   EventType,
+  type NotificationSettings,
   TriggerType,
 } from "@notifee/react-native";
 import { Platform } from "react-native";
@@ -54,13 +55,20 @@ function observePresses(): EventSource<NotificationSchedulerEvents> {
   };
 }
 
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
 export function createNativeNotificationScheduler(): NotificationScheduler {
   return {
     ...observePresses(),
 
     async requestPermission() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+      // On Android, even a request without a dialog pauses the Activity.
+      return (
+        isAuthorized(await notifee.getNotificationSettings()) ||
+        isAuthorized(await notifee.requestPermission())
+      );
     },
 
     async scheduleNotification({ id, title, body, triggerAtMs }) {
