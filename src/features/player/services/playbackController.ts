@@ -84,7 +84,7 @@ export function createPlaybackController(
     }
   }
 
-  /** Brings the audio in line with the position, while the state is playing. */
+  /** Starts the audio at the current position, or stops with the reason why it cannot. Does nothing while paused. */
   async function renderAudio(): Promise<void> {
     if (!getState().isPlaying) {
       return;

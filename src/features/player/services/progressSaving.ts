@@ -1,26 +1,63 @@
 import { showToast } from "../../../atoms/toastAtoms";
-import { findChapterAt } from "../../../core/chapters";
+import { findChapterAt, getChapterEndSec } from "../../../core/chapters";
 import { updateBook } from "../../../core/database/repositories/bookRepository";
+import { listChapterPage } from "../../../core/database/repositories/chapterRepository";
 import { saveProgress } from "../../../core/database/repositories/progressRepository";
 import { i18n } from "../../../core/i18n";
+import type { SqlExecutor } from "../../../core/platform/Database";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_SECOND } from "../../../core/time/constants";
 import { formatTimestamp } from "../../../core/time/timestamps";
-import type { Progress } from "../../../models/Progress";
+import type { Chapter } from "../../../models/Chapter";
 import type { PlayerService } from "./PlayerService";
 
 const SAVE_INTERVAL_SEC = 5;
 
-function isSaveDue(saved: Progress, current: Progress): boolean {
-  const elapsedSec =
-    (Date.parse(current.updatedAt) - Date.parse(saved.updatedAt)) /
-    MS_PER_SECOND;
+interface PlaybackSnapshot {
+  chapter: Chapter;
+  positionSec: number;
+  timeMs: number;
+  isFinished: boolean;
+}
+
+function isSaveDue(
+  saved: PlaybackSnapshot,
+  current: PlaybackSnapshot,
+): boolean {
+  const elapsedSec = (current.timeMs - saved.timeMs) / MS_PER_SECOND;
   return (
-    current.chapterId !== saved.chapterId ||
+    current.chapter.id !== saved.chapter.id ||
     Math.max(elapsedSec, current.positionSec - saved.positionSec) >=
       SAVE_INTERVAL_SEC
   );
+}
+
+/** Saves in the stored timeline, which a download changes before the player has reloaded. */
+async function saveSnapshot(
+  transaction: SqlExecutor,
+  { chapter, positionSec, timeMs, isFinished }: PlaybackSnapshot,
+): Promise<void> {
+  const { bookId } = chapter;
+  const updatedAt = formatTimestamp(timeMs);
+  const [storedChapter] = await listChapterPage(transaction, bookId, {
+    offset: chapter.index,
+    limit: 1,
+  });
+  const shiftSec = storedChapter.startSec - chapter.startSec;
+  await saveProgress(transaction, {
+    bookId,
+    chapterId: chapter.id,
+    positionSec: Math.min(
+      positionSec + shiftSec,
+      getChapterEndSec(storedChapter),
+    ),
+    updatedAt,
+  });
+  await updateBook(transaction, bookId, {
+    lastPlayedAt: updatedAt,
+    finishedAt: isFinished ? updatedAt : null,
+  });
 }
 
 export function startProgressSaving(
@@ -28,38 +65,33 @@ export function startProgressSaving(
   player: PlayerService,
 ): void {
   const { database, logger, queryClient } = context;
-  const { appLifecycle, audioEngine, audioSession, clock } = context.platform;
-  let savedProgress: Progress | null = null;
+  const { appLifecycle, clock } = context.platform;
+  let savedSnapshot: PlaybackSnapshot | null = null;
   let hasReportedFailure = false;
 
-  function getCurrentProgress(): Progress | null {
+  function captureSnapshot(): PlaybackSnapshot | null {
     const loadedBook = player.getLoadedBook();
     const positionSec = player.getPositionSec();
     return (
       loadedBook && {
-        bookId: loadedBook.book.id,
-        chapterId: findChapterAt(loadedBook.chapters, positionSec).id,
+        chapter: findChapterAt(loadedBook.chapters, positionSec),
         positionSec,
-        updatedAt: formatTimestamp(clock.getTimeMs()),
+        timeMs: clock.getTimeMs(),
+        isFinished: player.getPlaybackState().stopReason === "finished",
       }
     );
   }
 
   async function writeProgress(): Promise<void> {
-    const progress = getCurrentProgress();
-    if (!progress) {
+    const snapshot = captureSnapshot();
+    if (!snapshot) {
       return;
     }
-    savedProgress = progress;
-    const isFinished = player.getPlaybackState().stopReason === "finished";
+    savedSnapshot = snapshot;
     try {
-      await database.runTransaction(async (transaction) => {
-        await saveProgress(transaction, progress);
-        await updateBook(transaction, progress.bookId, {
-          lastPlayedAt: progress.updatedAt,
-          finishedAt: isFinished ? progress.updatedAt : null,
-        });
-      });
+      await database.runTransaction((transaction) =>
+        saveSnapshot(transaction, snapshot),
+      );
       hasReportedFailure = false;
     } catch (error) {
       if (!hasReportedFailure) {
@@ -75,42 +107,13 @@ export function startProgressSaving(
     invalidateScope(queryClient, "books");
   }
 
-  /** Statements run in order, so this one completes after every write that is already queued. */
-  async function waitForQueuedWrites(): Promise<void> {
-    await database.executeSql("SELECT 1");
-  }
-
-  /** The output stops only after each service has saved the stop, because iOS suspends a process that is silent. */
-  async function saveAndSuspendOutput(): Promise<void> {
-    await publishProgress();
-    await waitForQueuedWrites();
-    if (!player.getPlaybackState().isPlaying) {
-      await audioEngine.suspendOutput();
-    }
-  }
-
   player.addListener("started", publishProgress);
   player.addListener("seeked", publishProgress);
-  player.addListener("stopped", () => {
-    // Started here, because another book may be loaded by the time the background task runs.
-    const completion = saveAndSuspendOutput();
-    logger.logRejection(
-      "playback.suspendFailed",
-      audioSession.runBackgroundTask(() => completion),
-    );
-  });
+  player.addListener("stopped", publishProgress);
   player.addListener("positionChanged", () => {
-    const progress = getCurrentProgress();
-    if (progress && savedProgress && isSaveDue(savedProgress, progress)) {
+    const snapshot = captureSnapshot();
+    if (snapshot && savedSnapshot && isSaveDue(savedSnapshot, snapshot)) {
       void writeProgress();
-    }
-  });
-  player.addListener("bookChanged", () => {
-    // A reload may shift the timeline under a save that was queued before it.
-    if (player.getLoadedBook()?.book.id === savedProgress?.bookId) {
-      void publishProgress();
-    } else {
-      savedProgress = null;
     }
   });
   appLifecycle.addListener("enteredBackground", () => {

@@ -14,6 +14,7 @@ import { createCommandQueue } from "./commandQueue";
 import { startDownloadWaiting } from "./downloadWaiting";
 import { startInterruptionHandling } from "./interruptionHandling";
 import { offerJumpUndo } from "./jumpUndo";
+import { startOutputSuspension } from "./outputSuspension";
 import { createPlaybackController } from "./playbackController";
 import type { PlayerEvents, PlayerService } from "./PlayerService";
 import { startSessionRecording } from "./positionHistory";
@@ -115,6 +116,7 @@ export async function startPlayerService(
 
   startPositionPublishing(context, player);
   startProgressSaving(context, player);
+  startOutputSuspension(context, player);
   startSessionRecording(context, player);
   startRouteMonitoring(context, player, () => cancelPlayback("speakerLost"));
   startInterruptionHandling(context, controller);

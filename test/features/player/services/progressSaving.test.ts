@@ -1,10 +1,15 @@
 import { createServiceContext } from "../../../../src/app/createServiceContext";
+import { findBook } from "../../../../src/core/database/repositories/bookRepository";
 import { findProgress } from "../../../../src/core/database/repositories/progressRepository";
+import { saveSection } from "../../../../src/features/downloads/services/sectionSaving";
 import { startPlayerService } from "../../../../src/features/player/services/startPlayerService";
 import {
+  addBook,
   advanceSeconds,
   getToast,
   launchPlayingApp,
+  performAction,
+  relaunchApp,
 } from "../../../support/testApp";
 import {
   createTestPlatform,
@@ -87,4 +92,40 @@ test("tells the listener when a save fails", async () => {
   await app.context.database.executeSql("PRAGMA query_only = ON");
   await advanceSeconds(app, 6);
   expect(getToast(app).message).toMatch(/Couldn’t save your place/);
+});
+
+describe("when a download has made the previous chapter 10 s longer, and the player has not reloaded", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchPlayingApp({
+      chapterDurationsSec: [100, 100],
+      positionSec: 150,
+    });
+    await app.context.database.runTransaction((transaction) =>
+      saveSection(transaction, { ...app.chapters[0], durationSec: 110 }),
+    );
+  });
+
+  test("a switch to another book saves the position of the same audio", async () => {
+    await app.player.loadBook((await addBook(app)).book.id);
+    await app.player.loadBook(app.book.id);
+    expect(app.player.getPositionSec()).toBe(160);
+  });
+
+  test("a force-quit keeps the position of the same audio", async () => {
+    await advanceSeconds(app, 5);
+    const { player } = await relaunchApp(app);
+    expect(player.getPositionSec()).toBe(165);
+  });
+});
+
+test("renaming a paused book does not count as playing it", async () => {
+  const app = await launchPlayingApp();
+  await app.player.pausePlayback();
+  await advanceSeconds(app, 60);
+  await performAction(() => app.library.renameBook(app.book.id, "Renamed"));
+  expect(await findBook(app.context.database, app.book.id)).toMatchObject({
+    lastPlayedAt: "2027-01-07T22:00:00.000Z",
+  });
 });
