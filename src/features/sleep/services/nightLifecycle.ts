@@ -3,16 +3,12 @@ import type { ServiceContext } from "../../../core/ServiceContext";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { Night } from "../../../models/Night";
 import type { NightPause } from "../../../models/NightPause";
-import type { PauseReason } from "../../../models/PauseReason";
 import type { Progress } from "../../../models/Progress";
 import type {
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
-import {
-  isTemporaryStop,
-  type TemporaryStopReason,
-} from "../../player/services/stopReasons";
+import { isTemporaryStop } from "../../player/services/stopReasons";
 import { latestNightAtom } from "../atoms/nightAtoms";
 import { startAutoPause } from "./autoPause";
 import { createHeartRateMonitor } from "./heartRateMonitor";
@@ -21,22 +17,8 @@ import { getResumingChanges, type NightRecording } from "./nightOpening";
 import { recoverPause } from "./nightRecovery";
 import { getAutomaticEndMs, PAUSE_GRACE_PERIOD_MS } from "./nightSchedule";
 import type { NightStore } from "./nightStore";
+import { PAUSE_REASONS } from "./pauseReasons";
 import { getPlayerPosition, type SegmentRecorder } from "./segmentRecorder";
-
-/** A temporary stop does not pause a night. */
-const PAUSE_REASONS: Record<
-  Exclude<StopReason, TemporaryStopReason>,
-  PauseReason | null
-> = {
-  autoSleep: "autoSleep",
-  timer: "timer",
-  speakerLost: "speakerLost",
-  user: "user",
-  bookChanged: "user",
-  finished: null,
-  fileError: null,
-  outputUnavailable: null,
-};
 
 /** Moves the active night between its states as playback starts and stops. Each transition is synchronous. */
 interface NightLifecycle {

@@ -7,7 +7,7 @@ import type { PlayerService } from "../../player/services/PlayerService";
 import { type BookPosition, extrapolatePositionSec } from "./listeningSegments";
 import type { NightStore, NightWrite } from "./nightStore";
 
-/** A position further than this from a segment's course, as after a stall, starts a new segment. */
+/** A position further than this from the extrapolated one, as after a stall, starts a new segment. */
 const MAX_DRIFT_SEC = 2;
 
 /** Records which part of which book played at each moment of the active night. */
@@ -17,7 +17,7 @@ export interface SegmentRecorder {
   /** Follows the player until `stopRecording`. */
   startRecording(): void;
   stopRecording(): void;
-  /** Extends the last segment to `timeMs` if `position` is on its course, and returns whether it is. */
+  /** Extends the last segment to `timeMs` if `position` matches its extrapolation, and returns whether it does. */
   extendSegment(position: BookPosition, timeMs: number): boolean;
   remapPositions(change: TimelineChange): void;
 }

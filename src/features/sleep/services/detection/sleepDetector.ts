@@ -14,7 +14,7 @@ import {
 
 const MIN_BPM = 30;
 const MAX_BPM = 220;
-/** A watch needs time to start measuring, so a younger session is never reported as weak. */
+/** A watch needs time to start measuring, so a shorter session is never reported as weak. */
 const MIN_OBSERVATION_MS = 5 * MS_PER_MINUTE;
 
 export type SleepRule = "baselineDrop" | "stability";
