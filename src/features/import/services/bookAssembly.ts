@@ -30,10 +30,10 @@ function listAudibleMarkers({
 }
 
 /** The chapters cover the file without a gap: the first starts at 0 and each ends at the next. */
-function splitFile(file: BookFile): FileChapter[] {
+function splitFile(file: BookFile, titleTag: string): FileChapter[] {
   const markers = listAudibleMarkers(file);
   if (markers.length === 0) {
-    const title = file.title || removeExtension(file.name);
+    const title = titleTag || removeExtension(file.name);
     return [{ title, fileStartSec: 0, durationSec: file.durationSec }];
   }
   return markers.map(({ title, startSec }, index) => {
@@ -46,8 +46,12 @@ function splitFile(file: BookFile): FileChapter[] {
 function buildChapters(bookId: string, files: BookFile[]): Chapter[] {
   const chapters: Chapter[] = [];
   let startSec = 0;
+  // A title tag that every file shares names the book, not a chapter.
+  const hasSharedTitle =
+    files.length > 1 && files.every(({ title }) => title === files[0].title);
   for (const file of files) {
-    for (const { title, fileStartSec, durationSec } of splitFile(file)) {
+    const fileChapters = splitFile(file, hasSharedTitle ? "" : file.title);
+    for (const { title, fileStartSec, durationSec } of fileChapters) {
       const index = chapters.length;
       chapters.push({
         id: generateUuid(),

@@ -51,11 +51,24 @@ export function compareFileNames(
   );
 }
 
+/** Whether the track numbers run 1, 2, 3, 1, 2, …, as those of several discs do. */
+function hasSequentialTracks(files: StagedFile[]): boolean {
+  const trackNumbers = files.map(({ trackNumber }) => trackNumber ?? 0);
+  return trackNumbers.every((trackNumber, index) =>
+    trackNumber === 1
+      ? trackNumbers[index + 1] === 2
+      : trackNumbers[index - 1] === trackNumber - 1,
+  );
+}
+
 /** Returns one book's files in playback order. */
 export function sortBookFiles(files: StagedFile[]): StagedFile[] {
+  const filesByName = [...files].sort(compareFileNames);
+  // Sorting these by track would interleave the discs that have no disc number.
+  const ignoresTracks = hasSequentialTracks(filesByName);
   const getTrackNumber = ({ trackNumber }: StagedFile): number =>
-    trackNumber ?? Number.MAX_SAFE_INTEGER;
-  return [...files].sort(
+    ignoresTracks ? 0 : (trackNumber ?? Number.MAX_SAFE_INTEGER);
+  return filesByName.sort(
     (first, second) =>
       parseAlbum(first.album).partNumber -
         parseAlbum(second.album).partNumber ||

@@ -47,6 +47,24 @@ export function throwIfCanceled(signal: AbortSignal): void {
   }
 }
 
+/** Reports once per percent of the file, because a parser makes thousands of reads. */
+function createProgressReporter(
+  { onProgress }: StagingOptions,
+  file: Omit<ImportProgress, "fraction">,
+): (fileFraction: number) => void {
+  let reportedPercent: number | null = null;
+  return (fileFraction) => {
+    const percent = Math.floor(fileFraction * 100);
+    if (percent !== reportedPercent) {
+      reportedPercent = percent;
+      onProgress({
+        ...file,
+        fraction: (file.fileIndex + fileFraction) / file.fileCount,
+      });
+    }
+  };
+}
+
 /** The platform's copy reports no progress, so the size of its destination is polled. */
 async function copyFile(
   { fileSystem, clock }: StagingOptions,
@@ -106,7 +124,7 @@ export async function stageFiles(
   pickedFiles: PickedFile[],
   stagingDirectory: string,
 ): Promise<FileGroup[]> {
-  const { fileSystem, signal, onProgress } = options;
+  const { fileSystem, signal } = options;
   const sortedFiles = [...pickedFiles].sort(compareFileNames);
   const fileCount = sortedFiles.length;
   const groupsByKey = new Map<string, FileGroup>();
@@ -139,12 +157,14 @@ export async function stageFiles(
   for (const [fileIndex, file] of sortedFiles.entries()) {
     throwIfCanceled(signal);
     const stagingPath = `${stagingDirectory}/${fileIndex}`;
-    const metadata = await stageFile(options, file, stagingPath, (fraction) =>
-      onProgress({
+    const metadata = await stageFile(
+      options,
+      file,
+      stagingPath,
+      createProgressReporter(options, {
         fileName: file.name,
         fileIndex,
         fileCount,
-        fraction: (fileIndex + fraction) / fileCount,
       }),
     );
     if (metadata) {

@@ -84,6 +84,18 @@ describe("chapters", () => {
     ).toMatchObject([{ title: "One" }, { title: "Two" }]);
   });
 
+  it("uses the file names when every file has the same title tag", () => {
+    const { chapters } = assembleFiles(
+      { name: "Arrival.mp3", title: "Emma" },
+      { name: "Departure.mp3", title: "Emma" },
+    );
+
+    expect(chapters).toMatchObject([
+      { title: "Arrival" },
+      { title: "Departure" },
+    ]);
+  });
+
   it("numbers untitled chapters", () => {
     expect(assembleMarkers(["Prologue", 0], ["", 20])[1].title).toBe(
       "Chapter 2",

@@ -70,6 +70,17 @@ describe("order", () => {
     ).toEqual(["b", "a"]);
   });
 
+  it("does not interleave discs that have track numbers but no disc number", () => {
+    expect(
+      sortNames(
+        { name: "CD2 01", trackNumber: 1 },
+        { name: "CD2 02", trackNumber: 2 },
+        { name: "CD1 01", trackNumber: 1 },
+        { name: "CD1 02", trackNumber: 2 },
+      ),
+    ).toEqual(["CD1 01", "CD1 02", "CD2 01", "CD2 02"]);
+  });
+
   it("sorts file names in natural order", () => {
     expect(
       sortNames({ name: "10.mp3" }, { name: "2.mp3" }, { name: "1.mp3" }),

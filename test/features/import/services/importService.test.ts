@@ -156,6 +156,18 @@ describe("a running import", () => {
     expect(getImportState()).toMatchObject({ progress: { fraction: 0.4 } });
   });
 
+  it("publishes its progress at most once per percent", async () => {
+    const frames = selectFixture("untagged.aac").content;
+    const content = Buffer.concat(Array(10_000).fill(frames));
+    const onChange = jest.fn();
+    app.context.store.sub(importStateAtom, onChange);
+
+    await importFiles(app, [{ name: "long.aac", content }]);
+
+    // Parsing is the last fifth of a file's progress.
+    expect(onChange.mock.calls.length).toBeLessThan(25);
+  });
+
   it.each([0, 2])(
     "leaves nothing when it is canceled during copy %i",
     async (copyIndex) => {

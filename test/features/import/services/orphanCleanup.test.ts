@@ -1,3 +1,4 @@
+import { launchDownloadingApp } from "../../../support/downloads";
 import { expectConsistentStorage } from "../../../support/faultInjection";
 import {
   listStoredBooks,
@@ -50,4 +51,13 @@ it("leaves alone an import that starts before the first tick", async () => {
 
   expect(await listStoredBooks(app)).toHaveLength(2);
   expectConsistentStorage(app);
+});
+
+it("leaves alone a download that starts before the first tick", async () => {
+  const app = await launchDownloadingApp({ stallingIndexes: [1] });
+  const expectedPaths = app.platform.fileSystem.listAllPaths();
+
+  await advanceSeconds(app, 1);
+
+  expect(app.platform.fileSystem.listAllPaths()).toEqual(expectedPaths);
 });
