@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { ApiClient } from "./apiClient";
 import type { ApiSchemas } from "./ApiSchemas";
-import type { paths } from "./generated/schema";
+import { categoryIdValues, type paths } from "./generated/schema";
 import { parseResponse } from "./parseResponse";
 
 export type CatalogBook = ApiSchemas["CatalogBook"];
@@ -12,6 +12,9 @@ export type CategoryId = ApiSchemas["CategoryId"];
 export type SearchParameters = NonNullable<
   paths["/discover/search"]["get"]["parameters"]["query"]
 >;
+
+/** The server's categories in display order. They are generated, so that the chips need no request. */
+export const CATEGORY_IDS = categoryIdValues;
 
 /** The app downloads or opens these URLs, so no other scheme is accepted. */
 const httpUrlSchema = z.string().regex(/^https?:\/\//);
