@@ -4,16 +4,14 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { atom, Provider as StoreProvider, useAtomValue } from "jotai";
+import { Provider as StoreProvider, useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { StatusBar, useColorScheme } from "react-native";
 import { type MD3Theme, PaperProvider } from "react-native-paper";
 
-import { settingsAtom } from "../atoms/settingsAtoms";
+import { appearanceAtom } from "../atoms/settingsAtoms";
 import type { ServiceContext } from "../core/ServiceContext";
 import { DARK_THEME, LIGHT_THEME } from "../theme/themes";
-
-const appearanceAtom = atom((get) => get(settingsAtom).appearance);
 
 function createNavigationTheme({ dark, colors }: MD3Theme): Theme {
   return {

@@ -7,6 +7,7 @@ import { createLogger } from "../core/logger";
 import type { Platform } from "../core/platform/Platform";
 import { createQueryClient } from "../core/queryClient";
 import type { ServiceContext } from "../core/ServiceContext";
+import { startAppearanceSync } from "./appearanceSync";
 import { startDeviceStatePublishing } from "./deviceStatePublishing";
 
 export async function createServiceContext(
@@ -29,6 +30,7 @@ export async function createServiceContext(
 
   store.set(serviceContextAtom, context);
   await loadSettings(context);
+  startAppearanceSync(context);
   startDeviceStatePublishing(context);
   return context;
 }

@@ -18,6 +18,8 @@ export const settingsAtom = atom<Settings>((get) => ({
   ...get(overridesAtom),
 }));
 
+export const appearanceAtom = atom((get) => get(settingsAtom).appearance);
+
 async function readOverrides(
   executor: SqlExecutor,
 ): Promise<Partial<Settings>> {

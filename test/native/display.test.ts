@@ -1,6 +1,6 @@
 import "./mocks/installMocks";
 
-import { StatusBar } from "react-native";
+import { Appearance, StatusBar } from "react-native";
 
 import { createNativeDisplay } from "../../src/core/platform/native/nativeDisplay";
 import { flushPromises } from "../support/testPlatform";
@@ -58,3 +58,16 @@ test("hides the status bar until the screen is restored", async () => {
   expect(pushEntry.mock.calls).toEqual([[{ hidden: true }]]);
   expect(popEntry.mock.calls).toEqual([[pushEntry.mock.results[0].value]]);
 });
+
+test.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+] as const)(
+  "maps the appearance %s to the color scheme %s",
+  (appearance, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    createNativeDisplay().setColorScheme(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  },
+);

@@ -3,6 +3,7 @@ import { randomBytes } from "node:crypto";
 import { AppState } from "react-native";
 
 import { createEventMethods, emitNativeEvent } from "./nativeEvents";
+import { isAndroid } from "./operatingSystem";
 
 export const SYSTEM_BRIGHTNESS = 0.6;
 
@@ -27,7 +28,12 @@ export function changeAppState(state: "active" | "inactive" | "background") {
 }
 
 export const brightnessMock = {
-  getBrightnessAsync: async () => brightness,
+  async getBrightnessAsync() {
+    if (isAndroid()) {
+      throw new Error("SettingNotFoundException: screen_auto_brightness_adj");
+    }
+    return brightness;
+  },
   async setBrightnessAsync(value: number) {
     brightness = value;
   },

@@ -1,5 +1,6 @@
 import * as Brightness from "expo-brightness";
 import {
+  Appearance,
   AppState,
   Platform,
   StatusBar,
@@ -12,25 +13,33 @@ import type { Display } from "../Display";
 /** Above 0, which switches the backlight off on some Android phones. */
 const DIMMED_BRIGHTNESS = 0.01;
 
+/** Returns a function that restores the current brightness. */
+async function saveBrightness(): Promise<() => Promise<void>> {
+  if (Platform.OS === "android") {
+    // getBrightnessAsync reads an undocumented setting, and rejects on a phone without it.
+    return () => Brightness.restoreSystemBrightnessAsync();
+  }
+  const brightness = await Brightness.getBrightnessAsync();
+  return () => Brightness.setBrightnessAsync(brightness);
+}
+
 export function createNativeDisplay(): Display {
   const { enqueueTask } = createTaskQueue();
   /** Set from `dimScreen` to `restoreScreen`. */
   let statusBarEntry: StatusBarProps | null = null;
   /** Set while the brightness is lowered. */
-  let savedBrightness: number | null = null;
+  let restoreBrightness: (() => Promise<void>) | null = null;
 
   async function applyBrightness(): Promise<void> {
     const shouldDim =
       statusBarEntry !== null && AppState.currentState === "active";
-    if (shouldDim && savedBrightness === null) {
-      savedBrightness = await Brightness.getBrightnessAsync();
+    if (shouldDim) {
+      restoreBrightness ??= await saveBrightness();
       await Brightness.setBrightnessAsync(DIMMED_BRIGHTNESS);
-    } else if (!shouldDim && savedBrightness !== null) {
-      const brightness = savedBrightness;
-      savedBrightness = null;
-      await (Platform.OS === "android"
-        ? Brightness.restoreSystemBrightnessAsync()
-        : Brightness.setBrightnessAsync(brightness));
+    } else {
+      const restoration = restoreBrightness?.();
+      restoreBrightness = null;
+      await restoration;
     }
   }
 
@@ -51,5 +60,9 @@ export function createNativeDisplay(): Display {
       }
       return enqueueTask(applyBrightness);
     },
+    setColorScheme: (appearance) =>
+      Appearance.setColorScheme(
+        appearance === "system" ? "unspecified" : appearance,
+      ),
   };
 }
