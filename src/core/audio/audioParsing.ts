@@ -6,7 +6,9 @@ import {
 } from "music-metadata";
 import { ReadAheadTokenizer } from "strtok3";
 
-import { findFirstMp3Frame } from "./mp3Frames";
+import { measureDurationSec } from "./frameCounting";
+import { parseAdtsHeader, parseMp3Header } from "./frameHeaders";
+import { findFirstMp3Frame } from "./mp3Start";
 import {
   type ByteSource,
   MAX_READ_BYTES,
@@ -37,32 +39,32 @@ async function parseFromPosition(
   }
 }
 
-/** The Xing header of concatenated MP3 files describes only the first, so their frames are counted. */
-async function correctMp3Duration(
+/**
+ * Counts the frames where music-metadata's duration may be too short: its own count restarts, with
+ * a warning, at damaged data, and the Xing header of concatenated files describes only the first.
+ */
+async function verifyDurationSec(
   source: ByteSource,
-  metadata: IAudioMetadata,
-): Promise<IAudioMetadata> {
+  { format, quality }: IAudioMetadata,
+): Promise<number | undefined> {
+  const hasWarnings = quality.warnings.length > 0;
+  if (format.container?.startsWith("ADTS") && hasWarnings) {
+    return measureDurationSec(source, parseAdtsHeader);
+  }
+  if (format.container !== "MPEG") {
+    return format.duration;
+  }
   const frame = await findFirstMp3Frame(source);
-  if (!frame?.declaredStreamBytes) {
-    return metadata;
-  }
-  const trailingBytes =
-    source.sizeBytes - frame.position - frame.declaredStreamBytes;
-  if (trailingBytes <= MAX_TRAILING_TAG_BYTES) {
-    return metadata;
-  }
-  const { format } = await parseFromPosition(
-    source,
-    frame.position + frame.sizeBytes,
-    { duration: true },
-  );
-  return {
-    ...metadata,
-    format: { ...metadata.format, duration: format.duration },
-  };
+  const needsFrameCount = frame?.declaredStreamBytes
+    ? source.sizeBytes - frame.position - frame.declaredStreamBytes >
+      MAX_TRAILING_TAG_BYTES
+    : hasWarnings;
+  return needsFrameCount
+    ? measureDurationSec(source, parseMp3Header)
+    : format.duration;
 }
 
-/** Runs music-metadata, and also handles the MP3 files that were cut or concatenated without an audio editor. */
+/** Runs music-metadata, and also handles the files that were cut or concatenated without an audio editor. */
 export async function parseAudio(
   source: ByteSource,
   options: IOptions,
@@ -79,7 +81,6 @@ export async function parseAudio(
       return parseFromPosition(source, frame.position, options);
     },
   );
-  return metadata.format.container === "MPEG"
-    ? correctMp3Duration(source, metadata)
-    : metadata;
+  const duration = await verifyDurationSec(source, metadata);
+  return { ...metadata, format: { ...metadata.format, duration } };
 }

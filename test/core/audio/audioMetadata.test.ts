@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { createFakeFileSystem } from "../../../dev/fakes/fakeFileSystem";
 import {
   MAX_COVER_BYTES,
@@ -90,17 +92,19 @@ it.each(["twelve-chapters.m4b", "untagged.aac"])(
   },
 );
 
-describe("an irregular MP3", () => {
+describe("an irregular stream", () => {
   const MP3 = readAudioFixture("untagged.mp3");
   const MP3_DURATION_SEC = 3.17;
   const FRAMES = MP3.slice(MP3.indexOf(0xff));
+  /** Like a compressed image, it holds byte pairs that resemble frame headers. It spans two reads. */
+  const NOISE = createHash("shake256", { outputLength: 300_000 }).digest();
 
   function readJoinedContent(...parts: Uint8Array[]) {
     return readAudioMetadata(storeContent(Buffer.concat(parts)), PATH);
   }
 
   it("has the duration of all the files that were concatenated into it", async () => {
-    const { durationSec } = await readJoinedContent(MP3, MP3, MP3);
+    const { durationSec } = await readJoinedContent(MP3, MP3, NOISE, MP3);
 
     expect(durationSec).toBeCloseTo(3 * MP3_DURATION_SEC, 0);
   });
@@ -118,11 +122,24 @@ describe("an irregular MP3", () => {
     ["starts inside a frame", [FRAMES.slice(20)]],
     ["starts with zero padding", [new Uint8Array(3000), FRAMES]],
     ["ends with zero padding", [MP3, new Uint8Array(50_000)]],
+    ["ends with other data", [MP3, NOISE]],
   ])("is measured when it %s", async (_description, parts) => {
     const { durationSec } = await readJoinedContent(...parts);
 
     expect(durationSec).toBeCloseTo(MP3_DURATION_SEC, 0);
   });
+
+  it.each(["headerless-vbr.mp3", "untagged.aac"])(
+    "is measured across damaged data in %s",
+    async (fixtureName) => {
+      const part = readAudioFixture(fixtureName);
+      const { durationSec: partDurationSec } = await readJoinedContent(part);
+
+      const { durationSec } = await readJoinedContent(part, NOISE, part);
+
+      expect(durationSec).toBeCloseTo(2 * partDurationSec);
+    },
+  );
 
   it("is rejected inside an uncompressed ZIP archive", async () => {
     await expect(

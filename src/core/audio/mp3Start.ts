@@ -1,27 +1,11 @@
 /* eslint-disable no-bitwise -- MP3 headers are bit fields. */
+import { hasConsecutiveFrames } from "./frameCounting";
+import { parseMp3Header } from "./frameHeaders";
 import type { ByteSource } from "./StoredFileTokenizer";
 
 const ID3_HEADER_BYTES = 10;
 const MAX_FRAME_BYTES = 1441;
 const SEARCH_WINDOW_BYTES = 16 * 1024;
-
-/** Other data can resemble one frame header, but not this many in a row. */
-const MIN_CONSECUTIVE_FRAME_COUNT = 4;
-
-const MPEG1_KBPS = [
-  0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320,
-];
-const MPEG2_KBPS = [
-  0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160,
-];
-
-/** Layer 3 of MPEG 2.5, a reserved value, MPEG 2 and MPEG 1, indexed by the header's version bits. */
-const MPEG_VERSIONS = [
-  { sampleCount: 576, kbps: MPEG2_KBPS, sampleRatesHz: [11025, 12000, 8000] },
-  null,
-  { sampleCount: 576, kbps: MPEG2_KBPS, sampleRatesHz: [22050, 24000, 16000] },
-  { sampleCount: 1152, kbps: MPEG1_KBPS, sampleRatesHz: [44100, 48000, 32000] },
-];
 
 /** A Xing header follows the frame's side information, which has one of three sizes. */
 const XING_OFFSETS = [13, 21, 36];
@@ -29,7 +13,6 @@ const XING_FRAME_AND_BYTE_COUNT_FLAGS = 0b11;
 
 interface FirstFrame {
   position: number;
-  sizeBytes: number;
   /** The size of the whole stream according to the frame's Xing header, or null without one. */
   declaredStreamBytes: number | null;
 }
@@ -37,37 +20,6 @@ interface FirstFrame {
 function hasText(bytes: Uint8Array, offset: number, text: string): boolean {
   return (
     String.fromCharCode(...bytes.slice(offset, offset + text.length)) === text
-  );
-}
-
-/** Returns 0 when no MP3 frame starts at `offset`. */
-function getFrameSize(bytes: Uint8Array, offset: number): number {
-  const [syncByte, formatByte, rateByte] = bytes.subarray(offset, offset + 3);
-  const version = MPEG_VERSIONS[(formatByte >> 3) & 0b11];
-  const isLayer3Header = syncByte === 0xff && (formatByte & 0xe6) === 0xe2;
-  const kbps = version?.kbps.at(rateByte >> 4);
-  const sampleRateHz = version?.sampleRatesHz.at((rateByte >> 2) & 0b11);
-  if (!isLayer3Header || !version || !kbps || !sampleRateHz) {
-    return 0;
-  }
-  const bytesPerSecond = (kbps * 1000) / 8;
-  const paddingBytes = (rateByte >> 1) & 1;
-  return (
-    Math.floor((version.sampleCount * bytesPerSecond) / sampleRateHz) +
-    paddingBytes
-  );
-}
-
-function hasConsecutiveFrames(
-  bytes: Uint8Array,
-  offset: number,
-  frameCount: number,
-): boolean {
-  const sizeBytes = getFrameSize(bytes, offset);
-  return (
-    sizeBytes > 0 &&
-    (frameCount === 1 ||
-      hasConsecutiveFrames(bytes, offset + sizeBytes, frameCount - 1))
   );
 }
 
@@ -124,10 +76,9 @@ export async function findFirstMp3Frame(
     offset < paddingBytes + MAX_FRAME_BYTES;
     offset++
   ) {
-    if (hasConsecutiveFrames(bytes, offset, MIN_CONSECUTIVE_FRAME_COUNT)) {
+    if (hasConsecutiveFrames(bytes, offset, parseMp3Header)) {
       return {
         position: windowPosition + offset,
-        sizeBytes: getFrameSize(bytes, offset),
         declaredStreamBytes: readDeclaredStreamBytes(bytes, offset),
       };
     }
