@@ -2,6 +2,7 @@ import { findChapterAt } from "../../../core/chapters";
 import type { EventSource } from "../../../core/eventEmitter";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_MINUTE } from "../../../core/time/constants";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import { loadedBookAtom } from "../atoms/playerAtoms";
 import type { PlaybackController } from "./playbackController";
 import type { PlayerEvents } from "./PlayerService";
@@ -36,7 +37,9 @@ export function startDownloadWaiting(
       ) {
         return;
       }
-      if (clock.getTimeMs() - stoppedAtMs > DOWNLOAD_WAIT_TIMEOUT_MS) {
+      if (
+        getElapsedMs(stoppedAtMs, clock.getTimeMs()) > DOWNLOAD_WAIT_TIMEOUT_MS
+      ) {
         controller.stopPlayback("user");
       } else {
         await controller.startPlayback(null);

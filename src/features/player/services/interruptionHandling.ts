@@ -1,6 +1,7 @@
 import type { AudioRoute } from "../../../core/platform/AudioSession";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "../../../core/time/constants";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import { audioRouteAtom } from "../atoms/playerAtoms";
 import type { PlaybackController } from "./playbackController";
 
@@ -32,7 +33,7 @@ export function startInterruptionHandling(
   const isInterrupted = (): boolean =>
     controller.getState().stopReason === "interruption";
   const getInterruptionDurationMs = (): number =>
-    clock.getTimeMs() - interruptedAtMs;
+    getElapsedMs(interruptedAtMs, clock.getTimeMs());
 
   function resumeIfRouteReturned(): void {
     if (resumeDeadlineMs === null || !isInterrupted()) {

@@ -2,6 +2,7 @@ import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../core/chapters";
 import type { RemoteCommand } from "../../../core/platform/AudioSession";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import { audioRouteAtom } from "../atoms/playerAtoms";
 import type { PlayerService } from "./PlayerService";
 
@@ -23,7 +24,7 @@ export function startRemoteControl(
       store.get(audioRouteAtom).type === "phone";
     return (
       isUnreported ||
-      Math.abs(clock.getTimeMs() - connectedAtMs) < PLAY_SUPPRESSION_MS
+      getElapsedMs(connectedAtMs, clock.getTimeMs()) < PLAY_SUPPRESSION_MS
     );
   }
 

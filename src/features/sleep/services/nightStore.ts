@@ -5,6 +5,7 @@ import {
 import type { SqlExecutor } from "../../../core/platform/Database";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
+import { getElapsedMs } from "../../../core/time/elapsedTime";
 import type { Night } from "../../../models/Night";
 import { activeNightAtom, latestNightAtom } from "../atoms/nightAtoms";
 
@@ -87,7 +88,7 @@ export function createNightStore(context: ServiceContext): NightStore {
 
   appLifecycle.addListener("enteredForeground", invalidateQueries);
   clock.addListener("tick", () => {
-    if (Math.abs(clock.getTimeMs() - flushedAtMs) >= FLUSH_INTERVAL_MS) {
+    if (getElapsedMs(flushedAtMs, clock.getTimeMs()) >= FLUSH_INTERVAL_MS) {
       flushWrites();
     }
   });
