@@ -16,6 +16,7 @@ import {
 } from "../../../support/faultInjection";
 import { getLatestNight } from "../../../support/nightScenarios";
 import {
+  addBook,
   advanceMinutes,
   advanceSeconds,
   launchApp,
@@ -51,6 +52,19 @@ async function playSecondSection(app: TestApp) {
   await performAction(() => app.player.startPlayback());
   await addBookmark(app, "first");
   return { ...app, ...download };
+}
+
+/** Calls `action` while the transaction that saves the next section is in the database's queue. */
+function runDuringCommit(
+  { context: { database } }: TestApp,
+  action: () => unknown,
+) {
+  const { runTransaction } = database;
+  jest.spyOn(database, "runTransaction").mockImplementationOnce((work) => {
+    const commit = runTransaction(work);
+    action();
+    return commit;
+  });
 }
 
 function listPositionsSec({ platform }: TestApp, table: string) {
@@ -111,11 +125,7 @@ describe("a measured duration", () => {
 
   it("moves a bookmark that was added between the commit and the player's reload", async () => {
     const app = await playSecondSection(await launchApp());
-    const { reloadBook } = app.player;
-    jest.spyOn(app.player, "reloadBook").mockImplementation(async (bookId) => {
-      await addBookmark(app, "second");
-      await reloadBook(bookId);
-    });
+    runDuringCommit(app, () => addBookmark(app, "second"));
 
     await app.finishSection(0);
 
@@ -123,6 +133,35 @@ describe("a measured duration", () => {
       REMAPPED_POSITION_SEC,
       REMAPPED_POSITION_SEC,
     ]);
+  });
+
+  it.each([
+    ["is paused", (app) => app.player.pausePlayback()],
+    ["is unloaded", (app) => app.player.unloadBook(app.bookId)],
+    ["is replaced", (app, otherBookId) => app.player.loadBook(otherBookId)],
+  ])(
+    "moves the progress of a book that %s during the commit",
+    async (_, runCommand) => {
+      const app = await playSecondSection(await launchApp());
+      const { book: otherBook } = await addBook(app);
+      runDuringCommit(app, () => runCommand(app, otherBook.id));
+
+      await app.finishSection(0);
+
+      expectRemappedPositions(app);
+    },
+  );
+
+  it("moves the positions once when the book is opened during the commit", async () => {
+    const app = await playSecondSection(await launchApp());
+    await performAction(() => app.player.unloadBook(app.bookId));
+    runDuringCommit(app, () => app.player.playBook(app.bookId));
+
+    await app.finishSection(0);
+
+    expect(new Set(listPositionsSec(app, "positionHistory"))).toEqual(
+      new Set([REMAPPED_POSITION_SEC]),
+    );
   });
 
   it("is applied to every position column of the schema", async () => {
