@@ -4,14 +4,14 @@ import type {
   AudioEngineEvents,
 } from "../../src/core/platform/AudioEngine";
 import { MS_PER_SECOND } from "../../src/core/time/constants";
-import type { FakeClock } from "../fakes/fakeClock";
 import { createGainControl } from "../fakes/gainControl";
+import type { PreviewClock } from "./previewClock";
 
 const VOLUME_UPDATE_INTERVAL_MS = 50;
 
 /** Audible playback through an audio element, which skips ahead when `clock` is fast-forwarded. */
 export function createHtmlAudioEngine(
-  clock: FakeClock,
+  clock: PreviewClock,
   getFileUri: (path: string) => string,
 ): AudioEngine {
   const { addListener, emitEvent } = createEventEmitter<AudioEngineEvents>();
@@ -64,16 +64,18 @@ export function createHtmlAudioEngine(
     closeFile,
     async openFile(filePath) {
       closeFile();
-      await new Promise((resolve, reject) => {
-        audio.onloadedmetadata = resolve;
-        audio.onerror = () =>
-          reject(new Error(`The browser cannot decode ${filePath}`));
-        audio.src = getFileUri(filePath);
-      });
+      await clock.trackTask(
+        new Promise((resolve, reject) => {
+          audio.onloadedmetadata = resolve;
+          audio.onerror = () =>
+            reject(new Error(`The browser cannot decode ${filePath}`));
+          audio.src = getFileUri(filePath);
+        }),
+      );
       isOpen = true;
     },
     startPlayback: () =>
-      audio.play().catch((error: DOMException) => {
+      clock.trackTask(audio.play()).catch((error: DOMException) => {
         // A pause before the first sample aborts play().
         if (error.name !== "AbortError") {
           throw error;

@@ -1,31 +1,22 @@
 import { MS_PER_SECOND } from "../../src/core/time/constants";
 import { createFakeClock, type FakeClock } from "../fakes/fakeClock";
+import { createTickScheduler, type TickScheduler } from "./tickScheduler";
 
 const OFFSET_KEY = "clockOffsetMs";
 
-export interface PreviewClock extends FakeClock {
+export interface PreviewClock
+  extends FakeClock, Pick<TickScheduler, "trackTask"> {
   /** Stops following real time until the matching `releaseTime`. */
   holdTime(): void;
   releaseTime(): void;
-}
-
-/** Unlike a timeout, a message is not delayed by the browser. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
-      resolve();
-    };
-    port2.postMessage(null);
-  });
 }
 
 /** Follows real time at an offset, which `setTime` and `advanceTime` change and a reload keeps. */
 export function createPreviewClock(): PreviewClock {
   let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
   let holdCount = 0;
-  const clock = createFakeClock(Date.now() + offsetMs, yieldToEventLoop);
+  const { waitForNextTick, trackTask } = createTickScheduler();
+  const clock = createFakeClock(Date.now() + offsetMs, waitForNextTick);
   const getTimeMs = (): number =>
     holdCount > 0 ? clock.getTimeMs() : Date.now() + offsetMs;
 
@@ -56,6 +47,7 @@ export function createPreviewClock(): PreviewClock {
     },
     holdTime,
     releaseTime,
+    trackTask,
     async advanceTime(durationMs) {
       holdTime();
       await clock.advanceTime(durationMs);
