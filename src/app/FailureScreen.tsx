@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StatusBar } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -22,6 +23,7 @@ export function FailureScreen({
 
   return (
     <ThemeProvider theme={DARK_THEME}>
+      <StatusBar barStyle="light-content" />
       <ScrollContent
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       >

@@ -20,7 +20,7 @@ export function ActionRow({
   return (
     <Touchable aria-busy={loading} disabled={loading} onPress={() => onPress()}>
       <RowContent {...labels}>
-        {loading && <ActivityIndicator color={colors.onSurface} />}
+        {loading && <ActivityIndicator aria-hidden color={colors.onSurface} />}
       </RowContent>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { ColorName } from "../theme/colors";
 import { cornerRadius, spacing } from "../theme/spacing";
 import { Icon, type IconName } from "./Icon";
@@ -30,16 +31,22 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(variant === "sleep" ? null : message);
   const { background, content } = VARIANTS[variant];
 
   return (
     <View
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        !action && styles.withoutAction,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <Icon name={icon} size={22} color={content} />
       <Text
         role="alert"
-        aria-live="polite"
+
         variant="labelLarge"
         color={content}
         style={styles.message}
@@ -63,4 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.card,
   },
   message: { flexGrow: 1, flexBasis: 120 },
+  withoutAction: { paddingRight: spacing.lg },
 });

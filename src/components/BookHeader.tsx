@@ -7,6 +7,7 @@ import { BookCover, type CoverSource } from "./cover/BookCover";
 import { Text } from "./Text";
 
 export const HEADER_COVER_SIZE = 176;
+const LONG_TITLE_LENGTH = 60;
 
 interface BookHeaderProps {
   book: CoverSource;
@@ -23,7 +24,11 @@ export function BookHeader({ book, details }: BookHeaderProps): ReactElement {
       <BookCover book={book} size={HEADER_COVER_SIZE} />
       <Text
         role="heading"
-        variant="headlineMedium"
+        variant={
+          book.title.length > LONG_TITLE_LENGTH
+            ? "headlineSmall"
+            : "headlineMedium"
+        }
         align="center"
         style={styles.title}
       >

@@ -1,25 +1,17 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme/spacing";
 import { ROW_COVER_SIZE } from "./BookRowContent";
-import { Skeleton } from "./Skeleton";
+import { Skeleton, SkeletonGroup } from "./Skeleton";
 
 export function BookListSkeleton({
   rowCount,
 }: {
   rowCount: number;
 }): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={ROW_COVER_SIZE} height={ROW_COVER_SIZE} />
@@ -30,7 +22,7 @@ export function BookListSkeleton({
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,7 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   StyleSheet,
   useWindowDimensions,
@@ -17,7 +25,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { openSheetCountAtom } from "../atoms/sheetAtoms";
-import { TRANSITION } from "../theme/motion";
+import { FADE_IN, FADE_OUT, TRANSITION } from "../theme/motion";
 import { cornerRadius, MIN_TOUCH_TARGET, spacing } from "../theme/spacing";
 import { Text } from "./Text";
 
@@ -33,8 +41,15 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet that is open while it is mounted. */
-export function BottomSheet(props: BottomSheetProps): ReactElement {
+/**
+ * A modal sheet that is open while it is mounted. It is drawn above every screen, so it is hidden
+ * while another one, such as the Morning Summary, covers its own.
+ */
+export function BottomSheet(props: BottomSheetProps): ReactElement | null {
+  return useIsFocused() ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal(props: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [availableHeight, setAvailableHeight] = useState(
@@ -47,10 +62,15 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
     return () => setOpenSheetCount((count) => count - 1);
   }, [setOpenSheetCount]);
 
+  // KeyboardAvoidingView misses a keyboard that is already open. This runs before a field in the sheet takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View
+        <Animated.View
+          entering={FADE_IN}
+          exiting={FADE_OUT}
           style={styles.fill}
           onLayout={(event) =>
             setAvailableHeight(event.nativeEvent.layout.height)
@@ -67,7 +87,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               maxHeight={availableHeight - insets.top - MIN_TOUCH_TARGET}
             />
           </Modal>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Portal>
   );

@@ -48,7 +48,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, content } = VARIANTS[variant];
+  // Faded amber looks muddy, so a disabled button loses its fill color.
+  const { background, content } = VARIANTS[disabled ? "tonal" : variant];
 
   return (
     <Touchable
@@ -64,7 +65,7 @@ export function Button({
         style,
       ]}
     >
-      {loading && <ActivityIndicator color={colors[content]} />}
+      {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !loading && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={compact ? "titleSmall" : "titleMedium"}

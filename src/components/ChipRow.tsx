@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip, useTheme } from "react-native-paper";
 
 import { cornerRadius, spacing } from "../theme/spacing";
+import { MAX_FONT_SCALE } from "../theme/typography";
 import type { Option } from "./OptionSheet";
 
 interface ChipRowProps<Value> {
@@ -50,6 +51,7 @@ export function ChipRow<Value>({
               accessibilityLabel={label}
               selected={isSelected}
               showSelectedCheck={false}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               disabled={disabled}
               onPress={() => onSelect(value)}
               style={styles.chip}
@@ -85,5 +87,12 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.pill,
   },
   chip: { borderRadius: cornerRadius.pill, backgroundColor: "transparent" },
-  label: { marginVertical: 14 },
+  label: {
+    minWidth: 20,
+    marginVertical: 14,
+    marginLeft: 14,
+    marginRight: 14,
+    fontSize: 14,
+    textAlign: "center",
+  },
 });

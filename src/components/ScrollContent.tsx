@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { type ComponentPropsWithRef, type ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../theme/spacing";
 
@@ -7,7 +7,7 @@ import { spacing } from "../theme/spacing";
 export function ScrollContent({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

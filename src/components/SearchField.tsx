@@ -41,6 +41,7 @@ export function SearchField({
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         readOnly={disabled}
+        aria-disabled={disabled}
         style={styles.input}
         {...inputProps}
       />

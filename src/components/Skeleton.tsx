@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { type DimensionValue, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { type DimensionValue, View, type ViewProps } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { cornerRadius } from "../theme/spacing";
@@ -25,6 +26,20 @@ export function Skeleton({
         borderRadius,
         backgroundColor: colors.elevation.level2,
       }}
+    />
+  );
+}
+
+/** Presents the Skeletons inside it to screen readers as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      {...viewProps}
     />
   );
 }

@@ -5,11 +5,11 @@ import { useTheme } from "react-native-paper";
 
 import { clampNumber } from "../core/math";
 import { cornerRadius, MIN_TOUCH_TARGET } from "../theme/spacing";
+import { createAdjustableProps } from "./adjustableProps";
 
 const THUMB_SIZE = 16;
 const TRACK_HEIGHT = 4;
 const DRAG_THRESHOLD = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface SliderProps {
   label: string;
@@ -74,18 +74,11 @@ export function Slider({
   return (
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
-        accessible
-        // iOS derives its adjustable trait from this name, not from the "slider" role.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const direction = actionName === "increment" ? 1 : -1;
+        {...createAdjustableProps(label, valueText, (direction) =>
           onCommit(
             clampNumber(value + direction * accessibilityStep, min, max),
-          );
-        }}
+          ),
+        )}
         style={styles.target}
       >
         <View

@@ -9,8 +9,8 @@ import { type MD3TypescaleKey, useTheme } from "react-native-paper";
 
 import { clampNumber } from "../core/math";
 import type { ColorName } from "../theme/colors";
+import { MAX_FONT_SCALE } from "../theme/typography";
 
-const MAX_FONT_SCALE = 2;
 /** Text that is already large stops growing at this size, as the system's own titles do. */
 const MAX_SCALED_FONT_SIZE = 40;
 

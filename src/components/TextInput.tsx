@@ -6,6 +6,8 @@ import {
 } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { MAX_FONT_SCALE } from "../theme/typography";
+
 /** An unframed input in the theme's font and colors, with a keyboard to match. */
 export function TextInput({
   style,
@@ -16,6 +18,7 @@ export function TextInput({
   return (
     <NativeTextInput
       keyboardAppearance={dark ? "dark" : "light"}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.onSurfaceVariant}
       selectionColor={colors.primary}
       style={[

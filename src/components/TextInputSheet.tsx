@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -60,10 +60,10 @@ export function TextInputSheet({
         {subtitle !== undefined && (
           <Text color="onSurfaceVariant">{subtitle}</Text>
         )}
-        <TextField
+        <DraftField
           autoFocus
           label={label}
-          value={text}
+          initialValue={text}
           multiline={multiline}
           error={validationError ?? (save.isError ? t("actionFailed") : null)}
           onChangeText={setText}
@@ -90,6 +90,27 @@ export function TextInputSheet({
       </ScrollContent>
     </BottomSheet>
   );
+}
+
+interface DraftFieldProps extends ComponentProps<typeof TextField> {
+  initialValue: string;
+  onChangeText(text: string): void;
+}
+
+/** Holds its own value: one from outside the sheet's portal arrives a render late, which moves the cursor on a phone. */
+function DraftField({
+  initialValue,
+  onChangeText,
+  ...fieldProps
+}: DraftFieldProps): ReactElement {
+  const [value, setValue] = useState(initialValue);
+
+  function changeValue(text: string): void {
+    setValue(text);
+    onChangeText(text);
+  }
+
+  return <TextField value={value} onChangeText={changeValue} {...fieldProps} />;
 }
 
 const styles = StyleSheet.create({

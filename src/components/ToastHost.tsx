@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -9,8 +10,10 @@ import {
   toastAnchorsAtom,
   visibleToastAtom,
 } from "../atoms/toastAtoms";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useRunAction } from "../hooks/useRunAction";
 import { useServiceContext } from "../hooks/useServiceContext";
+import { FADE_IN } from "../theme/motion";
 import { cornerRadius, spacing } from "../theme/spacing";
 import { Button } from "./Button";
 import { Text } from "./Text";
@@ -23,11 +26,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useAtomValue(visibleToastAtom);
   const offset = useAtomValue(toastAnchorsAtom).at(-1)?.offset ?? 0;
 
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
+  useAnnouncement(toast?.message ?? null);
 
   if (!toast) {
     return null;
@@ -39,7 +38,8 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View
+    <Animated.View
+      entering={FADE_IN}
       style={[
         styles.toast,
         {
@@ -57,7 +57,7 @@ export function ToastHost(): ReactElement | null {
           onPress={() => runAction(runToastAction())}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: cornerRadius.control,
+    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
   },
   message: {
     flex: 1,

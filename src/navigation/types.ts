@@ -4,7 +4,7 @@ import type { BookSource } from "../models/Book";
 
 export type TabRoutes = {
   Library: undefined;
-  Discover: undefined;
+  Discover: { keyword: string } | undefined;
   Sleep: undefined;
   Settings: undefined;
 };

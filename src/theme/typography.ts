@@ -7,6 +7,9 @@ import type { MD3Theme } from "react-native-paper";
 
 type Typescale = MD3Theme["fonts"];
 
+/** The largest system text size that the layouts support. */
+export const MAX_FONT_SCALE = 2;
+
 export const FONT_ASSETS = {
   Figtree_400Regular,
   Figtree_500Medium,
@@ -30,7 +33,10 @@ function createTypeStyle(
   };
 }
 
-/** Display is for large figures, headline for titles, and the rest for interface text. */
+/**
+ * Display is for large figures, headline for titles, and the rest for interface text. Android clips
+ * text to its line box, and Literata's descenders need a line of 1.33 × the font size.
+ */
 export const TYPESCALE: Typescale = {
   default: {
     fontFamily: "Figtree_400Regular",
@@ -39,10 +45,10 @@ export const TYPESCALE: Typescale = {
   },
   displayLarge: createTypeStyle("Literata_400Regular", 68, 84),
   displayMedium: createTypeStyle("Literata_400Regular", 46, 56),
-  displaySmall: createTypeStyle("Literata_400Regular", 34, 42),
-  headlineLarge: createTypeStyle("Literata_600SemiBold", 30, 36),
-  headlineMedium: createTypeStyle("Literata_600SemiBold", 22, 28),
-  headlineSmall: createTypeStyle("Literata_600SemiBold", 17, 22),
+  displaySmall: createTypeStyle("Literata_400Regular", 34, 46),
+  headlineLarge: createTypeStyle("Literata_600SemiBold", 30, 40),
+  headlineMedium: createTypeStyle("Literata_600SemiBold", 22, 30),
+  headlineSmall: createTypeStyle("Literata_600SemiBold", 17, 23),
   titleLarge: createTypeStyle("Figtree_600SemiBold", 19, 24),
   titleMedium: createTypeStyle("Figtree_600SemiBold", 16, 22),
   titleSmall: createTypeStyle("Figtree_600SemiBold", 15, 20),

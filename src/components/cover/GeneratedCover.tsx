@@ -92,7 +92,12 @@ export function GeneratedCover({
         numberOfLines={3}
         style={[
           styles.title,
-          { fontSize: titleFontSize, lineHeight: titleFontSize * 1.2 },
+          {
+            fontSize: titleFontSize,
+            lineHeight: titleFontSize * 1.2,
+            // Holds the descenders of the last line.
+            paddingBottom: titleFontSize * 0.1,
+          },
         ]}
       >
         {title}

@@ -41,7 +41,7 @@ export function AccountDetails({ email }: { email: string }): ReactElement {
 
   return (
     <>
-      <SectionTitle>{t("account.signedInAs")}</SectionTitle>
+      <SectionTitle isFirst>{t("account.signedInAs")}</SectionTitle>
       <View style={styles.groups}>
         <RowGroup>
           <RowContent icon="email-outline" title={email} />
@@ -54,7 +54,7 @@ export function AccountDetails({ email }: { email: string }): ReactElement {
           />
           <ActionRow
             destructive
-            icon="delete-outline"
+            icon="trash-can-outline"
             title={t("account.delete.label")}
             loading={deletion.isPending}
             onPress={() => setAction("delete")}

@@ -54,7 +54,7 @@ export function CodeField({
                 },
               ]}
             >
-              <Text tabular variant="titleLarge">
+              <Text tabular variant="titleLarge" style={styles.digit}>
                 {code[index]}
               </Text>
             </View>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: cornerRadius.control,
   },
+  digit: { fontSize: 24, lineHeight: 30 },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
   input: { color: "transparent", opacity: 0.02 },
 });

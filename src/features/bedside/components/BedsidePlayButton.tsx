@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Text } from "../../../components/Text";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { TYPESCALE } from "../../../theme/typography";
@@ -22,6 +23,7 @@ export function BedsidePlayButton({
   const { colors } = useTheme();
   const { LinearGradient } = useServiceContext().platform;
   const stopSummary = useStopSummary();
+  useAnnouncement(stopSummary);
 
   return (
     <View style={styles.container}>
@@ -34,7 +36,7 @@ export function BedsidePlayButton({
           />
         </View>
       </View>
-      <Text aria-live="polite" align="center" style={styles.summary}>
+      <Text align="center" style={styles.summary}>
         {stopSummary}
       </Text>
     </View>

@@ -54,5 +54,11 @@ export function NightToggle({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, borderWidth: 1 },
+  // The height of a two-line hint, so that a new hint does not move the play button.
+  card: {
+    justifyContent: "center",
+    minHeight: 84,
+    paddingVertical: 0,
+    borderWidth: 1,
+  },
 });

@@ -31,7 +31,7 @@ export function BedsideScreen(): ReactElement {
       >
         <Pressable
           accessible={false}
-          focusable={false}
+          tabIndex={-1}
           onPress={() => dispatchTap()}
           onAccessibilityEscape={exitScreen}
           style={[

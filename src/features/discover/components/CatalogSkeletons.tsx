@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { HEADER_COVER_SIZE } from "../../../components/BookHeader";
 import { BookListSkeleton } from "../../../components/BookListSkeleton";
-import { Skeleton } from "../../../components/Skeleton";
+import { Skeleton, SkeletonGroup } from "../../../components/Skeleton";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { FEATURED_COVER_SIZE } from "./FeaturedBooks";
 
@@ -42,14 +41,8 @@ export function ResultsSkeleton({
 }
 
 export function CatalogBookSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.container}
-    >
+    <SkeletonGroup style={styles.container}>
       <View style={styles.header}>
         <Skeleton
           width={HEADER_COVER_SIZE}
@@ -67,7 +60,7 @@ export function CatalogBookSkeleton(): ReactElement {
           <Skeleton key={width} width={width} height={12} />
         ))}
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }
 

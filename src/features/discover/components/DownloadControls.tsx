@@ -10,13 +10,12 @@ import { InlineError } from "../../../components/InlineError";
 import type { CatalogBook } from "../../../core/api/catalogApi";
 import { formatByteSize } from "../../../core/i18n/formatting";
 import { DiskFullError } from "../../../core/platform/FileSystem";
-import { useRunAction } from "../../../hooks/useRunAction";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { spacing } from "../../../theme/spacing";
 import { downloadServiceAtom } from "../../downloads/atoms/downloadAtoms";
 import { DownloadCard } from "../../downloads/components/DownloadCard";
 import { estimateBookBytes } from "../../downloads/services/downloadPlanning";
-import { playerServiceAtom } from "../../player/atoms/playerAtoms";
+import { useOpenPlayer } from "../../library/hooks/useOpenPlayer";
 import { useLibraryCopy } from "../hooks/useLibraryCopy";
 
 function DownloadButton({ book }: { book: CatalogBook }): ReactElement {
@@ -59,8 +58,7 @@ export function DownloadControls({
 }): ReactElement {
   const { t } = useTranslation("discover");
   const navigation = useNavigation();
-  const player = useAtomValue(playerServiceAtom);
-  const runAction = useRunAction();
+  const openPlayer = useOpenPlayer();
   const { bookId, download } = useLibraryCopy(book);
 
   if (bookId === null) {
@@ -72,11 +70,7 @@ export function DownloadControls({
       compact={download !== null}
       icon="play"
       label={t("book.play")}
-      onPress={() =>
-        runAction(
-          player.playBook(bookId).then(() => navigation.navigate("Player")),
-        )
-      }
+      onPress={() => openPlayer((player) => player.playBook(bookId))}
       style={!download && styles.rowButton}
     />
   );

@@ -69,7 +69,7 @@ export function FeaturedBooks({
 
   return (
     <View style={styles.section}>
-      <SectionTitle>{t("browse.featured", titleOptions)}</SectionTitle>
+      <SectionTitle isFirst>{t("browse.featured", titleOptions)}</SectionTitle>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -89,7 +89,7 @@ export function FeaturedBooks({
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: -spacing.md, paddingHorizontal: spacing.lg },
+  section: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   book: { width: FEATURED_COVER_SIZE },

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { OptionSheet } from "../../../components/OptionSheet";
@@ -11,7 +11,7 @@ import { spacing } from "../../../theme/spacing";
 import { useCatalogLanguages } from "../hooks/catalogQueries";
 
 /** Leaves room for the screen's title on a narrow phone. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 export function LanguageFilter(): ReactElement {
   const { t } = useTranslation("discover");
@@ -28,7 +28,6 @@ export function LanguageFilter(): ReactElement {
   ]);
 
   function openSheet(): void {
-    Keyboard.dismiss();
     setSheetOpen(true);
     if (isError) {
       void refetch();
@@ -48,7 +47,7 @@ export function LanguageFilter(): ReactElement {
           variant="labelLarge"
           color="onSurfaceVariant"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.label}
         >
           {getLabel(catalogLanguage)}

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -27,7 +27,11 @@ const DEFAULT_CATEGORIES: Record<"browse" | "search", CategoryId | null> = {
   search: null,
 };
 
-export function DiscoverScreen(): ReactElement {
+export function DiscoverScreen({
+  route: { params },
+}: {
+  route: { params?: { keyword: string } };
+}): ReactElement {
   useSignInRedirect();
   const { t } = useTranslation(["discover", "common"]);
   const isOnline = useAtomValue(isOnlineAtom);
@@ -42,6 +46,14 @@ export function DiscoverScreen(): ReactElement {
     category: categories[mode],
     language: catalogLanguage,
   };
+
+  // The Library hands over a search that it had no match for.
+  useEffect(() => {
+    if (params) {
+      setSearchText(params.keyword);
+      setCategories(DEFAULT_CATEGORIES);
+    }
+  }, [params]);
 
   function selectCategory(category: CategoryId | null): void {
     setCategories({ ...categories, [mode]: category });

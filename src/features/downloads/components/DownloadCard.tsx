@@ -14,6 +14,7 @@ import { useRunAction } from "../../../hooks/useRunAction";
 import { spacing } from "../../../theme/spacing";
 import { downloadServiceAtom } from "../atoms/downloadAtoms";
 import { useDownloadStatusText } from "../hooks/useDownloadStatusText";
+import { useReceivedBytes } from "../hooks/useReceivedBytes";
 import type { BookDownload } from "../services/DownloadService";
 
 interface DownloadCardProps {
@@ -33,7 +34,8 @@ export function DownloadCard({
   const downloads = useAtomValue(downloadServiceAtom);
   const runAction = useRunAction();
   const statusText = useDownloadStatusText(download);
-  const { bookId, error, isActive, receivedBytes, totalBytes } = download;
+  const { bookId, error, isActive, totalBytes } = download;
+  const receivedBytes = useReceivedBytes(bookId);
 
   return (
     <Card style={[styles.card, style]}>

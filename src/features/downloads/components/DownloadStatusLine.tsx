@@ -6,6 +6,7 @@ import { ProgressBar } from "../../../components/ProgressBar";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { useDownloadStatusText } from "../hooks/useDownloadStatusText";
+import { useReceivedBytes } from "../hooks/useReceivedBytes";
 import type { BookDownload } from "../services/DownloadService";
 
 interface DownloadProps {
@@ -32,13 +33,15 @@ export function DownloadStatusText({ download }: DownloadProps): ReactElement {
 
 /** A download's state in one line, for a book row. */
 export function DownloadStatusLine({ download }: DownloadProps): ReactElement {
+  const receivedBytes = useReceivedBytes(download.bookId);
+
   return (
     <View style={styles.line}>
       {hasFailed(download) ? (
         <Icon name="alert-circle-outline" size={16} color="error" />
       ) : (
         <ProgressBar
-          fraction={download.receivedBytes / download.totalBytes}
+          fraction={receivedBytes / download.totalBytes}
           style={styles.bar}
         />
       )}

@@ -29,7 +29,7 @@ export function ImportCardLayout({
         {icon}
         <Text
           tabular
-          aria-live="polite"
+
           variant="titleSmall"
           style={styles.title}
         >

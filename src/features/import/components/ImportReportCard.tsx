@@ -7,6 +7,7 @@ import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { formatByteSize } from "../../../core/i18n/formatting";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { importServiceAtom } from "../atoms/importAtoms";
 import type { ImportReport } from "../services/ImportService";
 import { ImportCardLayout } from "./ImportCardLayout";
@@ -60,11 +61,13 @@ export function ImportReportCard({
   const { t } = useTranslation("import");
   const { dismissReport } = useAtomValue(importServiceAtom);
   const values = getMessageValues(report);
+  const title = t(`${report.status}.title`, values);
+  useAnnouncement(title);
 
   return (
     <ImportCardLayout
       icon={<Icon name="alert-circle-outline" size={20} color="error" />}
-      title={t(`${report.status}.title`, values)}
+      title={title}
       closeLabel={t("dismiss")}
       onClose={dismissReport}
     >

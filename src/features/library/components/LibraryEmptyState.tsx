@@ -41,7 +41,12 @@ export function LibraryEmptyState({
           variant="tonal"
           icon="compass-outline"
           label={t(isLibraryEmpty ? "common:tabs.discover" : "openDiscover")}
-          onPress={() => navigation.navigate("Home", { screen: "Discover" })}
+          onPress={() =>
+            navigation.navigate("Home", {
+              screen: "Discover",
+              params: { keyword: query },
+            })
+          }
         />
       ) : (
         <Button variant="tonal" label={t("showAll")} onPress={onClearFilter} />

@@ -10,6 +10,7 @@ import { formatBookPosition } from "../../../core/time/formatting";
 import { createLocalDate } from "../../../core/time/localTime";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useServiceContext } from "../../../hooks/useServiceContext";
+import { spacing } from "../../../theme/spacing";
 import { useOpenPlayer } from "../hooks/useOpenPlayer";
 
 interface PositionRowProps {
@@ -60,6 +61,11 @@ export function PositionRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    // Aligns the icon of the control with those in the header.
+    marginRight: -spacing.md,
+  },
   button: { flex: 1 },
 });

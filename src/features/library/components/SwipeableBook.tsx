@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -61,6 +61,11 @@ export function SwipeableBook({
     onAction({ type, book });
   }
 
+  function openBook(): void {
+    Keyboard.dismiss();
+    navigation.navigate("BookDetail", { bookId: book.id });
+  }
+
   const renderActions = (): ReactElement => (
     <View style={styles.actions}>
       {isOpen &&
@@ -100,9 +105,7 @@ export function SwipeableBook({
         onAccessibilityAction={({ nativeEvent }) =>
           selectAction(nativeEvent.actionName as BookAction["type"])
         }
-        onPress={() =>
-          !isOpen && navigation.navigate("BookDetail", { bookId: book.id })
-        }
+        onPress={() => !isOpen && openBook()}
         onLongPress={() => !isOpen && selectAction("menu")}
       >
         {children}

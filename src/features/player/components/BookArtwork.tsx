@@ -52,6 +52,7 @@ export function BookArtwork({ book }: { book: Book }): ReactElement {
             {book.author || t("unknownAuthor")}
           </Text>
         </View>
+        <View style={styles.toastSpace} />
       </View>
     </View>
   );
@@ -59,10 +60,13 @@ export function BookArtwork({ book }: { book: Book }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
-  content: { alignItems: "center", justifyContent: "center", gap: spacing.lg },
+  content: { alignItems: "center", justifyContent: "center" },
   cover: {
+    marginBottom: spacing.lg,
     borderRadius: cornerRadius.card,
     boxShadow: "0 12px 32px rgba(0, 0, 0, 0.25)",
   },
   caption: { alignSelf: "stretch" },
+  // Spare height goes below the title first, where a toast then covers nothing.
+  toastSpace: { height: spacing.xxl, flexShrink: 1 },
 });

@@ -9,10 +9,9 @@ import { clampNumber } from "../../../core/math";
 import { formatDuration } from "../../../core/time/formatting";
 import type { Chapter } from "../../../models/Chapter";
 import { spacing } from "../../../theme/spacing";
-import { TYPESCALE } from "../../../theme/typography";
+import { MAX_FONT_SCALE, TYPESCALE } from "../../../theme/typography";
 
 const TITLE_LINE_COUNT = 2;
-const MAX_FONT_SCALE = 2;
 
 interface ChapterRowProps {
   chapter: Chapter;

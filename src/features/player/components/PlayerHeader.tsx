@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.xs,
     padding: spacing.xs,
+    paddingTop: spacing.sm,
   },
 });

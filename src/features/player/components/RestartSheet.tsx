@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MenuSheet } from "../../../components/MenuSheet";
+import { BottomSheet } from "../../../components/BottomSheet";
+import { Button } from "../../../components/Button";
+import { ScrollContent } from "../../../components/ScrollContent";
 import { usePlayerCommand } from "../hooks/usePlayerCommand";
 import { restartBook } from "../services/chapterNavigation";
 
@@ -14,17 +16,20 @@ export function RestartSheet({
   const { t } = useTranslation("player");
   const runCommand = usePlayerCommand();
 
+  function confirmRestart(): void {
+    onDismiss();
+    runCommand(restartBook);
+  }
+
   return (
-    <MenuSheet
-      title={t("restart.title")}
-      items={[
-        {
-          icon: "restart",
-          title: t("restart.confirm"),
-          onPress: () => runCommand(restartBook),
-        },
-      ]}
-      onDismiss={onDismiss}
-    />
+    <BottomSheet title={t("restart.title")} onDismiss={onDismiss}>
+      <ScrollContent>
+        <Button
+          icon="restart"
+          label={t("restart.confirm")}
+          onPress={confirmRestart}
+        />
+      </ScrollContent>
+    </BottomSheet>
   );
 }

@@ -4,13 +4,11 @@ import { StyleSheet } from "react-native";
 
 import { BottomSheet } from "../../../components/BottomSheet";
 import { ScrollContent } from "../../../components/ScrollContent";
-import { Slider } from "../../../components/Slider";
-import { Text } from "../../../components/Text";
 import { formatSpeed } from "../../../core/i18n/formatting";
 import { MAX_SPEED, MIN_SPEED } from "../../../models/Settings";
 import { spacing } from "../../../theme/spacing";
 import { useDraftValue } from "../hooks/useDraftValue";
-import { Stepper } from "./Stepper";
+import { SteppedSlider } from "./SteppedSlider";
 import { Tile, TileGrid } from "./TileGrid";
 
 const SPEED_STEP = 0.05;
@@ -42,18 +40,9 @@ export function SpeedSheet({
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Stepper
+        <SteppedSlider
           decrementLabel={t("speed.decrement")}
           incrementLabel={t("speed.increment")}
-          canDecrement={value > MIN_SPEED}
-          canIncrement={value < MAX_SPEED}
-          onStep={(direction) => commitSpeed(value + direction * SPEED_STEP)}
-        >
-          <Text tabular variant="displayMedium">
-            {formatSpeed(value)}
-          </Text>
-        </Stepper>
-        <Slider
           label={title}
           value={value}
           valueText={formatSpeed(value)}

@@ -6,13 +6,12 @@ import { StyleSheet } from "react-native";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { BottomSheet } from "../../../components/BottomSheet";
 import { ScrollContent } from "../../../components/ScrollContent";
-import { Slider } from "../../../components/Slider";
 import { Text } from "../../../components/Text";
 import { MIN_VOLUME_DB } from "../../../models/Settings";
 import { spacing } from "../../../theme/spacing";
 import { playerServiceAtom } from "../atoms/playerAtoms";
 import { useDraftValue } from "../hooks/useDraftValue";
-import { Stepper } from "./Stepper";
+import { SteppedSlider } from "./SteppedSlider";
 
 const VOLUME_STEP_DB = 1;
 /** A level this much lower sounds half as loud. */
@@ -36,20 +35,9 @@ export function VolumeSheet({
   return (
     <BottomSheet title={t("volume.title")} onDismiss={onDismiss}>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Stepper
+        <SteppedSlider
           decrementLabel={t("volume.decrement")}
           incrementLabel={t("volume.increment")}
-          canDecrement={value > MIN_VOLUME_DB}
-          canIncrement={value < 0}
-          onStep={(direction) =>
-            commitValue(value + direction * VOLUME_STEP_DB)
-          }
-        >
-          <Text tabular variant="displayMedium">
-            {valueText}
-          </Text>
-        </Stepper>
-        <Slider
           label={t("volume.title")}
           value={value}
           valueText={valueText}

@@ -25,6 +25,9 @@ import { PlayerHeader } from "../components/PlayerHeader";
 import { SpeedAction } from "../components/SpeedAction";
 import { TransportControls } from "../components/TransportControls";
 
+/** Lowers a toast into the padding above the chapter's name. */
+const TOAST_OVERLAP = 28;
+
 /** The parts that other features contribute. */
 interface PlayerScreenProps {
   reminder: ReactNode;
@@ -43,7 +46,7 @@ export function PlayerScreen({
   const loadedBook = useAtomValue(loadedBookAtom);
   const chapter = useAtomValue(currentChapterAtom);
   const [controlsHeight, setControlsHeight] = useState(0);
-  useToastOffset(Math.max(0, controlsHeight - spacing.xxl));
+  useToastOffset(Math.max(0, controlsHeight - TOAST_OVERLAP));
 
   if (!loadedBook || !chapter) {
     return <EmptyPlayer />;

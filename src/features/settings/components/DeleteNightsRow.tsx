@@ -23,7 +23,7 @@ export function DeleteNightsRow(): ReactElement {
     <>
       <ActionRow
         destructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t("sleep.deleteNights.label")}
         onPress={() => setConfirming(true)}
       />

@@ -26,17 +26,22 @@ export function LicenseSheet({
     <BottomSheet title={name} onDismiss={onDismiss}>
       <ScrollContent contentContainerStyle={styles.content}>
         <Text>{t("licenses.licensedUnder", { license })}</Text>
-        {paragraphs.length > 0 && (
-          <Text selectable variant="bodySmall" color="onSurfaceVariant">
-            {paragraphs.join("\n\n")}
-          </Text>
-        )}
         <Button
           variant="tonal"
           icon="open-in-new"
           label={t("licenses.openSource")}
           onPress={() => runAction(Linking.openURL(url))}
         />
+        {paragraphs.map((paragraph, index) => (
+          <Text
+            key={index}
+            selectable
+            variant="bodySmall"
+            color="onSurfaceVariant"
+          >
+            {paragraph}
+          </Text>
+        ))}
       </ScrollContent>
     </BottomSheet>
   );

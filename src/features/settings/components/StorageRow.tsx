@@ -26,10 +26,12 @@ export function StorageRow(): ReactElement {
         title={t("storage.title")}
         description={
           usage
-            ? t("storage.free", { size: formatByteSize(usage.freeBytes) })
+            ? t("storage.usage", {
+                usedSize: formatByteSize(usage.usedBytes),
+                freeSize: formatByteSize(usage.freeBytes),
+              })
             : t(isError ? "storage.failed" : "storage.measuring")
         }
-        value={usage && formatByteSize(usage.usedBytes)}
       />
     </View>
   );

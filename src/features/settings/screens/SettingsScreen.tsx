@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { watchStatusAtom } from "../../../atoms/deviceAtoms";
 import { NavigationRow } from "../../../components/NavigationRow";
@@ -18,10 +19,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(["settings", "common", "watch"]);
   const navigation = useNavigation();
   const watchStatus = useAtomValue(watchStatusAtom);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <TabScreen title={t("common:tabs.settings")}>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <SubscriptionLink />
         <SectionTitle>{t("playback.title")}</SectionTitle>
         <PlaybackRows>

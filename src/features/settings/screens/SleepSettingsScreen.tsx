@@ -28,8 +28,8 @@ export function SleepSettingsScreen(): ReactElement {
   return (
     <StackScreen title={t("sleep.title")}>
       <ScrollContent>
-        <SectionTitle>{t("sleep.timer")}</SectionTitle>
-        <AutoTimerSettings />
+        <SectionTitle isFirst>{t("sleep.timer")}</SectionTitle>
+        <AutoTimerSettings icon="timer-outline" />
         <SectionTitle>{t("sleep.autoPause")}</SectionTitle>
         <RowGroup>
           <OptionRow

@@ -43,12 +43,20 @@ export function ChapterTimeline({
       <View
         style={[styles.track, { backgroundColor: colors.elevation.level3 }]}
       >
-        <View style={{ width: heardWidth, backgroundColor: colors.primary }} />
         <View
-          style={{
-            width: getWidth(sleptThroughSec),
-            backgroundColor: colors.tertiary,
-          }}
+          style={[
+            styles.segment,
+            { width: heardWidth, backgroundColor: colors.primary },
+          ]}
+        />
+        <View
+          style={[
+            styles.segment,
+            {
+              width: getWidth(sleptThroughSec),
+              backgroundColor: colors.tertiary,
+            },
+          ]}
         />
       </View>
     </View>
@@ -65,4 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.pill,
     overflow: "hidden",
   },
+  segment: { borderRadius: 3 },
 });

@@ -13,7 +13,7 @@ export function DeleteNightButton({
 }: {
   nightId: string;
 }): ReactElement {
-  const { t } = useTranslation(["sleep", "common"]);
+  const { t } = useTranslation("sleep");
   const navigation = useNavigation();
   const nightService = useAtomValue(nightServiceAtom);
   const runAction = useRunAction();
@@ -31,7 +31,7 @@ export function DeleteNightButton({
         <ConfirmSheet
           title={t("detail.deleteTitle")}
           message={t("detail.deleteMessage")}
-          confirmLabel={t("common:actions.delete")}
+          confirmLabel={t("detail.delete")}
           onConfirm={() =>
             runAction(nightService.deleteNight(nightId).then(navigation.goBack))
           }

@@ -11,7 +11,7 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { spacing } from "../../../theme/spacing";
-import { activeNightAtom, isSignalWeakAtom } from "../atoms/nightAtoms";
+import { activeNightAtom } from "../atoms/nightAtoms";
 import {
   type TonightAction,
   useTonightStatus,
@@ -25,7 +25,6 @@ export function TonightCard(): ReactElement {
   const { title, detail, action } = useTonightStatus();
   const activeNight = useAtomValue(activeNightAtom);
   const watchStatus = useAtomValue(watchStatusAtom);
-  const isSignalWeak = useAtomValue(isSignalWeakAtom);
 
   const actionHandlers: Record<TonightAction, () => void> = {
     openBedside: () => navigation.navigate("Bedside"),
@@ -44,7 +43,7 @@ export function TonightCard(): ReactElement {
             name={
               watchStatus === "connected"
                 ? "watch-variant"
-                : "watch-vibrate-off"
+                : "alert-circle-outline"
             }
             size={16}
             color="onTertiaryContainer"
@@ -71,16 +70,7 @@ export function TonightCard(): ReactElement {
         </Text>
       </View>
       {activeNight && <LiveHeartRate />}
-      {isSignalWeak && (
-        <View>
-          <Text role="alert" variant="titleSmall" color="primary">
-            {t("weakSignal")}
-          </Text>
-          <Text variant="bodySmall" color="onTertiaryContainer">
-            {t("weakSignalHint")}
-          </Text>
-        </View>
-      )}
+
       <Touchable
         style={[styles.row, styles.action]}
         onPress={actionHandlers[action]}

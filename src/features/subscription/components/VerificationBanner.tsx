@@ -25,6 +25,7 @@ export function VerificationBanner(): ReactElement | null {
         action={
           <Button
             compact
+            variant="text"
             label={t("auth:signIn")}
             onPress={() => navigation.navigate("SignIn")}
           />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { IconName } from "../../../components/Icon";
 import { RowGroup } from "../../../components/RowGroup";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
@@ -20,7 +21,7 @@ function useMinuteOfDayFormatter(): (minuteOfDay: number) => string {
 }
 
 /** The "Start every night" switch and, while it is on, its hours. */
-export function AutoTimerSettings(): ReactElement {
+export function AutoTimerSettings({ icon }: { icon?: IconName }): ReactElement {
   const { t } = useTranslation("timer");
   const formatMinuteOfDay = useMinuteOfDayFormatter();
   const [settings, changeSettings] = useSettings();
@@ -30,6 +31,7 @@ export function AutoTimerSettings(): ReactElement {
   return (
     <RowGroup>
       <SwitchRow
+        icon={icon}
         title={t("auto.title")}
         description={t(
           startMinute === endMinute ? "auto.allDay" : "auto.hours",

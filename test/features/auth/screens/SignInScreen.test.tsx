@@ -99,7 +99,7 @@ test("the fifth wrong code asks for a new one", async () => {
   for (const digit of "12345") {
     await enterText("Sign-in code", digit.repeat(6));
   }
-  expectError(/too many tries/);
+  expectError(/Too many tries/);
 });
 
 test("an expired code is explained", async () => {

@@ -60,6 +60,6 @@ test("offers no rewind in a deleted book", async () => {
 test("deleting the night returns to the updated history", async () => {
   await openNight();
   await pressControl("Delete night");
-  await pressControl("Delete");
+  await pressControl("Delete night");
   expect(await screen.findByText("No nights recorded yet.")).toBeOnTheScreen();
 });

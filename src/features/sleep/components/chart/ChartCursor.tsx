@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useTheme } from "react-native-paper";
 
+import { createAdjustableProps } from "../../../../components/adjustableProps";
 import { clampNumber } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
 import { MARKER_ROW_HEIGHT, TIME_ROW_HEIGHT } from "./chartLayout";
@@ -12,7 +13,6 @@ import { getFraction } from "./scales";
 /** Leaves vertical drags to the scroll view. */
 const DRAG_THRESHOLD = 6;
 const ACCESSIBILITY_STEP_MS = MS_PER_MINUTE;
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export interface ChartSelection {
   /** Null until the listener picks a moment. */
@@ -47,8 +47,7 @@ export function ChartCursor({
     selectTime(timeRange.min + (x / width) * (timeRange.max - timeRange.min));
   }
 
-  function adjustTime({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
+  function adjustTime(direction: -1 | 1): void {
     selectTime(
       (selection.timeMs ?? markers.at(0)?.timeMs ?? timeRange.min) +
         direction * ACCESSIBILITY_STEP_MS,
@@ -66,12 +65,7 @@ export function ChartCursor({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
-        aria-label={description}
-        aria-valuetext={selection.label}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={adjustTime}
+        {...createAdjustableProps(description, selection.label, adjustTime)}
         style={StyleSheet.absoluteFill}
       >
         {selection.timeMs !== null && (
