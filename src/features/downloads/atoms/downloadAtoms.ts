@@ -13,3 +13,6 @@ export const downloadServiceAtom =
 export const bookDownloadsAtom = atom<ReadonlyMap<string, BookDownload>>(
   new Map(),
 );
+
+/** By book id. Separate from `bookDownloadsAtom`, because it changes every second. */
+export const receivedBytesAtom = atom<ReadonlyMap<string, number>>(new Map());

@@ -17,7 +17,6 @@ export interface BookDownload {
   /** By chapter index. */
   sectionStates: DownloadJobState[];
   doneSectionCount: number;
-  receivedBytes: number;
   totalBytes: number;
   /** Whether a section is queued or downloading. The other sections continue after one has failed. */
   isActive: boolean;

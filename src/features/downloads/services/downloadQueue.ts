@@ -3,15 +3,14 @@ import { DiskFullError } from "../../../core/platform/FileSystem";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import type { DownloadError, DownloadJob } from "../../../models/DownloadJob";
 import { loadedBookAtom } from "../../player/atoms/playerAtoms";
-import { bookDownloadsAtom } from "../atoms/downloadAtoms";
 import type { JobExecutor } from "./jobExecutor";
 import {
   isJobPending,
   RETRY_DELAYS_SEC,
   selectJobsToStart,
-  summarizeJobs,
   type TrackedJob,
 } from "./jobScheduling";
+import { publishJobStates, publishReceivedBytes } from "./progressPublishing";
 
 /** Runs the jobs of each book in turn, retries them and publishes their progress. */
 interface DownloadQueue {
@@ -54,15 +53,8 @@ export function startDownloadQueue(
     if (!jobs) {
       return;
     }
-    const download = summarizeJobs(bookId, jobs);
-    const downloads = new Map(store.get(bookDownloadsAtom));
-    if (download) {
-      downloads.set(bookId, download);
-    } else {
-      downloads.delete(bookId);
-    }
-    store.set(bookDownloadsAtom, downloads);
-    if (!download && !jobs.some(isJobPending)) {
+    publishJobStates(store, bookId, jobs);
+    if (jobs.every(({ state }) => state === "done")) {
       jobsByBookId.delete(bookId);
     }
   }
@@ -143,10 +135,12 @@ export function startDownloadQueue(
   }
 
   clock.addListener("tick", () => {
-    const visibleJobs = appLifecycle.isInForeground()
-      ? [...attempts.keys()]
-      : [];
-    advanceQueue(...visibleJobs.map(({ bookId }) => bookId));
+    advanceQueue();
+    if (attempts.size > 0 && appLifecycle.isInForeground()) {
+      jobsByBookId.forEach((jobs, bookId) =>
+        publishReceivedBytes(store, bookId, jobs),
+      );
+    }
   });
 
   networkMonitor.addListener("connectivityChanged", ({ isOnline }) => {

@@ -4,6 +4,7 @@ import {
   findBookWithChapters,
 } from "../../../../src/core/database/repositories/bookRepository";
 import { listChapters } from "../../../../src/core/database/repositories/chapterRepository";
+import { receivedBytesAtom } from "../../../../src/features/downloads/atoms/downloadAtoms";
 import { readAudioFixture } from "../../../support/audioFixtures";
 import {
   ERROR_PAGE,
@@ -118,19 +119,39 @@ describe("the queue", () => {
 
     expect(getBookDownload(app, app.bookId)).toMatchObject({
       sectionStates: ["done", "downloading", "downloading", "queued"],
-      receivedBytes: 120_000,
       totalBytes: 240_000,
     });
+    expect(app.context.store.get(receivedBytesAtom).get(app.bookId)).toBe(
+      120_000,
+    );
+  });
+
+  it("keeps byte progress out of the state that lists render", async () => {
+    const app = await launchDownloadingApp(ALL_STALLING);
+    const download = getBookDownload(app, app.bookId);
+
+    await advanceSeconds(app, 5);
+
+    expect(getBookDownload(app, app.bookId)).toBe(download);
+  });
+
+  it("commits no byte progress to the database", async () => {
+    const app = await launchDownloadingApp(ALL_STALLING);
+    app.platform.onCommit.mockClear();
+
+    await advanceSeconds(app, 60);
+
+    expect(app.platform.onCommit).not.toHaveBeenCalled();
   });
 
   it("publishes no byte progress in the background", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
-    const download = getBookDownload(app, app.bookId);
+    const receivedBytes = app.context.store.get(receivedBytesAtom);
 
     app.platform.appLifecycle.setForeground(false);
     await advanceSeconds(app, 5);
 
-    expect(getBookDownload(app, app.bookId)).toBe(download);
+    expect(app.context.store.get(receivedBytesAtom)).toBe(receivedBytes);
   });
 
   it("retries and continues in the background", async () => {
