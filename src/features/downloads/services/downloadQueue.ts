@@ -134,6 +134,15 @@ export function startDownloadQueue(
     await attempt?.completion;
   }
 
+  function resetRetryCounts(): void {
+    for (const job of listAllJobs()) {
+      job.retryCount = 0;
+    }
+  }
+
+  // The system may end a background app's transfers without reporting an outage.
+  appLifecycle.addListener("enteredForeground", resetRetryCounts);
+
   clock.addListener("tick", () => {
     advanceQueue();
     if (attempts.size > 0 && appLifecycle.isInForeground()) {
@@ -145,11 +154,9 @@ export function startDownloadQueue(
 
   networkMonitor.addListener("connectivityChanged", ({ isOnline }) => {
     if (!isOnline) {
-      for (const job of listAllJobs()) {
-        // Transfers fail before the system reports the outage, so those retries are given back.
-        job.retryCount = 0;
-        void abortAttempt(job);
-      }
+      // Transfers fail before the system reports the outage.
+      resetRetryCounts();
+      listAllJobs().forEach(abortAttempt);
     }
     advanceQueue();
   });

@@ -66,6 +66,17 @@ describe("a failing section", () => {
     expect(app.getRequestedIndexes()).toHaveLength(8);
   });
 
+  it("gets its retries back when the app returns to the foreground", async () => {
+    const app = await launchDownloadingApp({ sectionBodies: { 0: null } });
+    app.platform.appLifecycle.setForeground(false);
+    await advanceSeconds(app, 20);
+
+    app.platform.appLifecycle.setForeground(true);
+    await advanceSeconds(app, 30);
+
+    expect(getBookDownload(app, app.bookId)?.error).toBeNull();
+  });
+
   it("is retried when the clock is set back", async () => {
     const app = await launchWithMissingSection();
     const { clock } = app.platform;
