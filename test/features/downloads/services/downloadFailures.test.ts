@@ -67,7 +67,7 @@ describe("a failing section", () => {
   });
 
   it("gets its retries back when the app returns to the foreground", async () => {
-    const app = await launchDownloadingApp({ sectionBodies: { 0: null } });
+    const app = await launchWithMissingSection();
     app.platform.appLifecycle.setForeground(false);
     await advanceSeconds(app, 20);
 
