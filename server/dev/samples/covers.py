@@ -1,8 +1,8 @@
-"""Draws the sample books' covers in the app's typefaces, which `npm ci` installs."""
+"""Draws the sample books' covers."""
 
 import textwrap
+from importlib.resources import files
 from io import BytesIO
-from pathlib import Path
 from random import Random
 
 from PIL import Image, ImageDraw, ImageFont, ImageOps
@@ -10,9 +10,7 @@ from PIL import Image, ImageDraw, ImageFont, ImageOps
 from dev.samples.books import SampleBook
 from dev.samples.cover_scenes import PIXELS_PER_PERCENT, SCENES, Canvas, Palette, convert_to_pixels
 
-FONT_DIRECTORY = Path(__file__).parents[3] / "node_modules/@expo-google-fonts"
-TITLE_FONT_PATH = FONT_DIRECTORY / "literata/600SemiBold/Literata_600SemiBold.ttf"
-AUTHOR_FONT_PATH = FONT_DIRECTORY / "figtree/600SemiBold/Figtree_600SemiBold.ttf"
+FONT_PATH = str(files("font_source_serif_pro") / "files/SourceSerifPro-Semibold.ttf")
 
 SIDE_PIXELS = 100 * PIXELS_PER_PERCENT
 MAX_TITLE_WIDTH_PIXELS = 82 * PIXELS_PER_PERCENT
@@ -33,7 +31,7 @@ def draw_cover(book: SampleBook) -> bytes:
     SCENES[book.cover_scene](canvas, palette)
     canvas.draw_wave(84, amplitude=1.5, wavelength=110, color=palette.foreground)
     _draw_title(canvas.drawing, book.title)
-    author_font = ImageFont.truetype(AUTHOR_FONT_PATH, AUTHOR_FONT_PIXELS)
+    author_font = ImageFont.truetype(FONT_PATH, AUTHOR_FONT_PIXELS)
     canvas.drawing.text(convert_to_pixels((9, 89)), book.author.upper(), TEXT_COLOR, author_font)
     output = BytesIO()
     image.save(output, "JPEG", quality=92)
@@ -54,7 +52,7 @@ def _draw_title(drawing: ImageDraw.ImageDraw, title: str) -> None:
     """Use the largest font size at which the wrapped title fits above the scene."""
     line_length = max(MIN_TITLE_LINE_LENGTH, round(len(title) * TITLE_FRACTION_PER_LINE))
     lines = textwrap.wrap(title, line_length)
-    font = ImageFont.truetype(TITLE_FONT_PATH, MAX_TITLE_FONT_PIXELS)
+    font = ImageFont.truetype(FONT_PATH, MAX_TITLE_FONT_PIXELS)
     font_pixels = min(
         MAX_TITLE_FONT_PIXELS,
         MAX_TITLE_FONT_PIXELS * MAX_TITLE_WIDTH_PIXELS / max(map(font.getlength, lines)),
