@@ -18,13 +18,14 @@ import { signInTestAccount, TEST_EMAIL } from "../samples/testLogin";
 import {
   PanelButton,
   PanelCheckbox,
+  PanelReadout,
   PanelSection,
   type SectionProps,
 } from "./controls";
 
 /** Reads the development server's mailbox whenever the app has requested a code. */
 function LatestCode({ preview }: SectionProps): ReactElement {
-  const [text, setText] = useState("An emailed sign-in code appears here.");
+  const [text, setText] = useState("No sign-in code yet");
 
   useEffect(
     () =>
@@ -37,7 +38,7 @@ function LatestCode({ preview }: SectionProps): ReactElement {
     [preview],
   );
 
-  return <p role="status">{text}</p>;
+  return <PanelReadout label="Inbox">{text}</PanelReadout>;
 }
 
 export function AccountSection({ preview }: SectionProps): ReactElement {

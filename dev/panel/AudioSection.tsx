@@ -6,7 +6,12 @@ import type { NowPlayingInfo } from "../../src/core/platform/AudioSession";
 import { formatTimecode } from "../../src/core/time/formatting";
 import { audioRouteAtom } from "../../src/features/player/atoms/playerAtoms";
 import { AIRPLAY_ROUTE, BLUETOOTH_ROUTE } from "../fakes/fakeAudioSession";
-import { PanelButton, PanelSection, type SectionProps } from "./controls";
+import {
+  PanelButton,
+  PanelReadout,
+  PanelSection,
+  type SectionProps,
+} from "./controls";
 
 const HEADSET_COMMANDS = [
   { type: "play", label: "Headset play" },
@@ -34,7 +39,9 @@ export function AudioSection({ preview }: SectionProps): ReactElement {
 
   return (
     <PanelSection title="Audio">
-      <p>Output: {route.type === "phone" ? "the phone" : route.name}</p>
+      <PanelReadout label="Output">
+        {route.type === "phone" ? "This phone" : route.name}
+      </PanelReadout>
       <PanelButton
         label="Connect speaker"
         onClick={() => audioSession.selectRoute(BLUETOOTH_ROUTE)}
@@ -49,9 +56,9 @@ export function AudioSection({ preview }: SectionProps): ReactElement {
       />
       <PanelButton label="Receive call" onClick={audioSession.beginCall} />
       <PanelButton label="End call" onClick={() => audioSession.endCall()} />
-      <p>
-        Lock screen: {nowPlaying ? describeNowPlaying(nowPlaying) : "empty"}
-      </p>
+      <PanelReadout label="Lock screen">
+        {nowPlaying ? describeNowPlaying(nowPlaying) : "Empty"}
+      </PanelReadout>
       {HEADSET_COMMANDS.map(({ type, label }) => (
         <PanelButton
           key={type}

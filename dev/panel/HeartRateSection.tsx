@@ -1,10 +1,8 @@
-import { format } from "date-fns/format";
 import {
   type ChangeEvent,
   type ReactElement,
   useEffect,
   useState,
-  useSyncExternalStore,
 } from "react";
 
 import { activeNightAtom } from "../../src/features/sleep/atoms/nightAtoms";
@@ -17,7 +15,12 @@ import {
   buildWeakSignalFeed,
 } from "../samples/heartRateFeeds";
 import { parseHeartRateCsv } from "../samples/recordingCsv";
-import { PanelButton, PanelSection, type SectionProps } from "./controls";
+import {
+  PanelButton,
+  PanelReadout,
+  PanelSection,
+  type SectionProps,
+} from "./controls";
 
 const DEFAULT_FEED_NAME = "Falls asleep";
 
@@ -35,30 +38,6 @@ async function restartFirstSession({ context, night }: Preview): Promise<void> {
     await night.deleteNight(activeNight.id);
     await night.startNight();
   }
-}
-
-function ScheduledReminder({ preview }: SectionProps): ReactElement {
-  const scheduler = preview.platform.notificationScheduler;
-  const reminder = useSyncExternalStore(
-    scheduler.addChangeListener,
-    scheduler.listNotifications,
-  ).at(0);
-
-  if (!reminder) {
-    return <p>No reminder is scheduled</p>;
-  }
-  return (
-    <>
-      <p>
-        Reminder on {format(reminder.triggerAtMs, "EEE HH:mm")}: “
-        {reminder.body}”
-      </p>
-      <PanelButton
-        label="Press the reminder"
-        onClick={() => scheduler.pressNotification(reminder.id)}
-      />
-    </>
-  );
 }
 
 export function HeartRateSection({ preview }: SectionProps): ReactElement {
@@ -96,11 +75,12 @@ export function HeartRateSection({ preview }: SectionProps): ReactElement {
 
   return (
     <PanelSection title="Heart rate">
-      <p>Feed during a night: {feedName}</p>
+      <p>What the watch measures during a night</p>
       {Object.entries(SCRIPTED_FEEDS).map(([name, buildFeed]) => (
         <PanelButton
           key={name}
           label={name}
+          isSelected={name === feedName}
           onClick={() => selectFeed(name, buildFeed())}
         />
       ))}
@@ -114,8 +94,10 @@ export function HeartRateSection({ preview }: SectionProps): ReactElement {
         aria-label="Heart-rate CSV file"
         onChange={handleFileChange}
       />
+      {!(feedName in SCRIPTED_FEEDS) && (
+        <PanelReadout label="File">{feedName}</PanelReadout>
+      )}
       {errorMessage === null ? null : <p role="alert">{errorMessage}</p>}
-      <ScheduledReminder preview={preview} />
     </PanelSection>
   );
 }

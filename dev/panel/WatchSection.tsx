@@ -3,7 +3,12 @@ import { type ReactElement, useCallback, useSyncExternalStore } from "react";
 import type { WatchStatus } from "../../src/core/platform/WatchConnection";
 import type { WatchCommand, WatchDisplay } from "../../src/core/watch/messages";
 import type { FakeWatchConnection } from "../fakes/fakeWatchConnection";
-import { PanelButton, PanelSection, type SectionProps } from "./controls";
+import {
+  PanelButton,
+  PanelReadout,
+  PanelSection,
+  type SectionProps,
+} from "./controls";
 
 const STATUS_LABELS: Record<WatchStatus, string> = {
   connected: "Connected",
@@ -53,7 +58,7 @@ function WatchScreen({ watch }: { watch: FakeWatchConnection }): ReactElement {
 
   return (
     <>
-      <p>{describeDisplay(display)}</p>
+      <PanelReadout label="Screen">{describeDisplay(display)}</PanelReadout>
       {Object.entries(COMMANDS_BY_LABEL).map(([label, command]) => (
         <PanelButton
           key={label}

@@ -21,14 +21,34 @@ export function PanelSection({
   );
 }
 
+/** What a simulated device shows. */
+export function PanelReadout({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <output>
+      <b>{label}</b> {children}
+    </output>
+  );
+}
+
+interface PanelButtonProps {
+  label: string;
+  /** For a button that is one option of a choice. */
+  isSelected?: boolean;
+  onClick(): unknown;
+}
+
 /** Disabled while `onClick` is pending. */
 export function PanelButton({
   label,
+  isSelected,
   onClick,
-}: {
-  label: string;
-  onClick(): unknown;
-}): ReactElement {
+}: PanelButtonProps): ReactElement {
   const [isPending, setPending] = useState(false);
 
   async function handleClick(): Promise<void> {
@@ -41,7 +61,12 @@ export function PanelButton({
   }
 
   return (
-    <button type="button" disabled={isPending} onClick={handleClick}>
+    <button
+      type="button"
+      aria-pressed={isSelected}
+      disabled={isPending}
+      onClick={handleClick}
+    >
       {label}
     </button>
   );

@@ -42,12 +42,22 @@ body,
   display: block;
 }
 .panel h1 {
-  margin: 0;
+  margin: 0 0 4px;
   font-size: 15px;
 }
+.panel-sections {
+  columns: 280px;
+  column-gap: 28px;
+}
+
+.panel section {
+  padding-top: 18px;
+  break-inside: avoid;
+}
+
 .panel h2 {
-  margin: 18px 0 8px;
-  color: #a9a3b5;
+  margin: 0 0 8px;
+  color: #f0b86e;
   font-size: 11px;
   letter-spacing: 0.06em;
   text-transform: uppercase;
@@ -59,6 +69,23 @@ body,
   color: #a9a3b5;
   font-variant-numeric: tabular-nums;
 }
+.panel output {
+  padding: 6px 10px;
+  border-radius: 8px;
+  background: #121118;
+  overflow-wrap: anywhere;
+}
+
+.panel output b {
+  margin-right: 4px;
+  color: #d8d4e0;
+  font-weight: 600;
+}
+
+.panel [role="alert"] {
+  color: #f2a79e;
+}
+
 .panel label {
   display: flex;
   align-items: center;
@@ -83,6 +110,11 @@ body,
 .panel button:hover {
   background: #423f52;
 }
+.panel button[aria-pressed="true"] {
+  background: #3a2c1a;
+  color: #fbddb0;
+}
+
 .panel button:disabled {
   cursor: progress;
   opacity: 0.5;
@@ -136,5 +168,11 @@ body,
   }
   .panel-toggle {
     display: none;
+  }
+}
+
+@media (min-width: 1200px) {
+  .panel {
+    width: 700px;
   }
 }

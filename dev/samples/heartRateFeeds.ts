@@ -100,6 +100,36 @@ export function buildFallingAsleepFeed(
   });
 }
 
+/** Irregular, smooth variation in [-1, 1], which turns about once per `periodSec`. */
+function getDrift(elapsedSec: number, periodSec: number): number {
+  const index = Math.floor(elapsedSec / periodSec);
+  const weight = (1 - Math.cos((elapsedSec / periodSec - index) * Math.PI)) / 2;
+  return (
+    getNoise(index + periodSec) * (1 - weight) +
+    getNoise(index + periodSec + 1) * weight
+  );
+}
+
+/** A lifelike curve for a stored night, different for each `onsetMin`. It is not tuned to the detector. */
+export function buildRecordedFeed(
+  onsetMin: number,
+  durationMin: number,
+): FeedSample[] {
+  const awakeBpm = AWAKE_BPM + 3 * getNoise(onsetMin);
+  return sampleSignal(durationMin, WATCH_INTERVAL_SEC, (elapsedSec) => {
+    const asleepMin = elapsedSec / SECONDS_PER_MINUTE - onsetMin;
+    const sleepFraction = 1 / (1 + Math.exp(-asleepMin / 3 - 0.7));
+    const seedSec = elapsedSec + onsetMin * 1000;
+    const variationBpm =
+      2 * getDrift(seedSec, 260) + 2.5 * getDrift(seedSec, 55);
+    return (
+      awakeBpm -
+      (AWAKE_BPM - ASLEEP_BPM) * sleepFraction +
+      variationBpm * (1 - 0.6 * sleepFraction)
+    );
+  });
+}
+
 export function buildAwakeFeed(
   durationMin = SCRIPT_DURATION_MIN,
 ): FeedSample[] {

@@ -12,8 +12,8 @@ import type { Preview } from "../preview/Preview";
 import { buildBook } from "./bookBuilder";
 
 /** Synthesized speech in headerless MP3 frames at 8 kbit/s, so copies can be joined to any length. */
-const NARRATION_URL = "/narration.mp3";
-const NARRATION_BYTES_PER_SECOND = 1000;
+export const NARRATION_URL = "/narration.mp3";
+export const NARRATION_BYTES_PER_SECOND = 1000;
 const CHAPTER_DURATIONS_SEC = [1130, 1415, 980, 1260, 1545, 1075, 1920];
 
 interface SampleBook {

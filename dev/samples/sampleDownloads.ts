@@ -8,8 +8,8 @@ import {
 } from "../../src/features/downloads/atoms/downloadAtoms";
 import type { BookDownload } from "../../src/features/downloads/services/DownloadService";
 import type { Preview } from "../preview/Preview";
+import { NARRATION_BYTES_PER_SECOND, NARRATION_URL } from "./sampleBooks";
 
-const AUDIO_URL = "/narration.mp3";
 /** The preview's own page stands in for an error page. */
 const ERROR_PAGE_URL = "/";
 const POLL_INTERVAL_MS = 20;
@@ -21,7 +21,7 @@ async function startSampleDownload(
   sectionUrls: string[],
 ): Promise<() => BookDownload | undefined> {
   const id = generateUuid();
-  const { size: sizeBytes } = await (await fetch(AUDIO_URL)).blob();
+  const { size: sizeBytes } = await (await fetch(NARRATION_URL)).blob();
   await store.get(downloadServiceAtom).downloadBook({
     source: "librivox",
     id,
@@ -31,7 +31,7 @@ async function startSampleDownload(
     sections: sectionUrls.map((url, index) => ({
       title: `Chapter ${index + 1}`,
       url,
-      durationSec: null,
+      durationSec: sizeBytes / NARRATION_BYTES_PER_SECOND,
       sizeBytes,
     })),
   });
@@ -45,7 +45,7 @@ export async function addLongDownload(preview: Preview): Promise<void> {
     preview,
     "Middlemarch",
     "George Eliot",
-    Array<string>(86).fill(AUDIO_URL),
+    Array<string>(86).fill(NARRATION_URL),
   );
 }
 
@@ -56,7 +56,7 @@ export async function addFailedDownload(preview: Preview): Promise<void> {
     preview,
     "Cranford",
     "Elizabeth Gaskell",
-    [AUDIO_URL, AUDIO_URL, ERROR_PAGE_URL],
+    [NARRATION_URL, NARRATION_URL, ERROR_PAGE_URL],
   );
   while (getDownload()?.isActive && networkMonitor.isOnline()) {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));

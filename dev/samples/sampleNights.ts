@@ -5,7 +5,7 @@ import { invalidateScope } from "../../src/core/queryClient";
 import { SECONDS_PER_MINUTE } from "../../src/core/time/constants";
 import type { FeedSample } from "../fakes/fakeHeartRateSource";
 import type { Preview } from "../preview/Preview";
-import { buildAwakeFeed, buildFallingAsleepFeed } from "./heartRateFeeds";
+import { buildRecordedFeed } from "./heartRateFeeds";
 import {
   buildNight,
   insertCompleteNight,
@@ -28,10 +28,7 @@ function buildSingleSession(
   const pauseMin = onsetMin + DETECTION_DELAY_MIN;
   return {
     sessions: [{ startMin: 0, onsetMin, pauseMin }],
-    feed: buildFallingAsleepFeed(
-      onsetMin,
-      pauseMin + MEASUREMENT_AFTER_PAUSE_MIN,
-    ),
+    feed: buildRecordedFeed(onsetMin, pauseMin + MEASUREMENT_AFTER_PAUSE_MIN),
   };
 }
 
@@ -56,8 +53,8 @@ function listSampleNights(currentTimeMs: number): NightOptions[] {
         { startMin: 52, onsetMin: 64, pauseMin: 74 },
       ],
       feed: [
-        ...buildFallingAsleepFeed(17, 51),
-        ...delayFeed(buildFallingAsleepFeed(13, 40), 51),
+        ...buildRecordedFeed(17, 51),
+        ...delayFeed(buildRecordedFeed(13, 40), 51),
       ],
     },
     {
@@ -65,7 +62,7 @@ function listSampleNights(currentTimeMs: number): NightOptions[] {
       bookId: "sample-persuasion",
       startPositionSec: 2000,
       sessions: [{ startMin: 0, pauseMin: 30 }],
-      feed: buildAwakeFeed(40),
+      feed: buildRecordedFeed(55, 40),
     },
     {
       startMs: getStartMs(4, 22, 27),
@@ -85,8 +82,8 @@ function listSampleNights(currentTimeMs: number): NightOptions[] {
       startPositionSec: 0,
       sessions: [{ startMin: 0, onsetMin: 22, pauseMin: 32 }],
       feed: [
-        ...buildAwakeFeed(8),
-        ...delayFeed(buildFallingAsleepFeed(7, 40), 15),
+        ...buildRecordedFeed(22, 8),
+        ...delayFeed(buildRecordedFeed(7, 40), 15),
       ],
     },
     {
