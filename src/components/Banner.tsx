@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     borderRadius: cornerRadius.card,
   },
-  message: { flexGrow: 1, flexBasis: 120 },
+  // The action moves below a message that it would leave narrower than this.
+  message: { flexGrow: 1, flexBasis: 156 },
   withoutAction: { paddingRight: spacing.lg },
 });

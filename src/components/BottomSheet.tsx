@@ -25,7 +25,8 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { openSheetCountAtom } from "../atoms/sheetAtoms";
-import { FADE_IN, FADE_OUT, TRANSITION } from "../theme/motion";
+import { useEntryFraction } from "../hooks/useEntryFraction";
+import { FADE_OUT, TRANSITION } from "../theme/motion";
 import { cornerRadius, MIN_TOUCH_TARGET, spacing } from "../theme/spacing";
 import { Text } from "./Text";
 
@@ -56,6 +57,9 @@ function SheetModal(props: BottomSheetProps): ReactElement {
     useWindowDimensions().height,
   );
   const setOpenSheetCount = useSetAtom(openSheetCountAtom);
+  // Not an `entering` animation, which starts hidden, so that a field could not take the focus.
+  const entryFraction = useEntryFraction();
+  const entryStyle = useAnimatedStyle(() => ({ opacity: entryFraction.get() }));
 
   useEffect(() => {
     setOpenSheetCount((count) => count + 1);
@@ -67,28 +71,28 @@ function SheetModal(props: BottomSheetProps): ReactElement {
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Animated.View
-          entering={FADE_IN}
-          exiting={FADE_OUT}
-          style={styles.fill}
-          onLayout={(event) =>
-            setAvailableHeight(event.nativeEvent.layout.height)
-          }
-        >
-          <Modal
-            visible
-            overlayAccessibilityLabel={t("actions.close")}
-            onDismiss={props.onDismiss}
-            style={styles.modal}
+      <Animated.View exiting={FADE_OUT} style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Animated.View
+            style={[styles.fill, entryStyle]}
+            onLayout={(event) =>
+              setAvailableHeight(event.nativeEvent.layout.height)
+            }
           >
-            <SheetSurface
-              {...props}
-              maxHeight={availableHeight - insets.top - MIN_TOUCH_TARGET}
-            />
-          </Modal>
-        </Animated.View>
-      </KeyboardAvoidingView>
+            <Modal
+              visible
+              overlayAccessibilityLabel={t("actions.close")}
+              onDismiss={props.onDismiss}
+              style={styles.modal}
+            >
+              <SheetSurface
+                {...props}
+                maxHeight={availableHeight - insets.top - MIN_TOUCH_TARGET}
+              />
+            </Modal>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Portal>
   );
 }

@@ -61,6 +61,7 @@ export function Button({
         styles.button,
         !compact && styles.large,
         background && { backgroundColor: colors[background] },
+        disabled && styles.disabled,
         loading && styles.loading,
         style,
       ]}
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.sheet,
   },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
+  disabled: { opacity: 0.6 },
   // A busy button ignores presses, but its label must stay readable.
   loading: { opacity: 1 },
   label: { flexShrink: 1 },

@@ -13,7 +13,7 @@ test("explains a database file that cannot be read", async () => {
   });
   render(<App loadRuntime={createRuntimeLoader(platform)} />);
   expect(
-    await screen.findByText("Couldn’t open your library"),
+    await screen.findByText("Couldn’t open your Library"),
   ).toBeOnTheScreen();
 });
 
@@ -23,7 +23,7 @@ test("Retry opens the Library once the database opens", async () => {
     .spyOn(platform.database, "openConnection")
     .mockRejectedValue(new Error("Injected failure"));
   render(<App loadRuntime={createRuntimeLoader(platform)} />);
-  await screen.findByText("Couldn’t open your library");
+  await screen.findByText("Couldn’t open your Library");
 
   openConnection.mockRestore();
   await pressControl("Retry");

@@ -2,22 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChipRow } from "../../../components/ChipRow";
-import type { CategoryId } from "../../../core/api/catalogApi";
-
-/** Part of the app, so that the chips are translated and need no request. */
-const CATEGORY_IDS: CategoryId[] = [
-  "bedtime",
-  "classics",
-  "mystery",
-  "nature",
-  "poetry",
-  "short_stories",
-  "children",
-  "fantasy",
-  "adventure",
-  "history",
-  "philosophy",
-];
+import { CATEGORY_IDS, type CategoryId } from "../../../core/api/catalogApi";
 
 interface CategoryChipsProps {
   /** Null includes every category. */

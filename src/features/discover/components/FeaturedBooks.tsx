@@ -10,6 +10,7 @@ import type {
   CategoryId,
 } from "../../../core/api/catalogApi";
 import { formatDuration } from "../../../core/time/formatting";
+import { useFontScale } from "../../../hooks/useFontScale";
 import { spacing } from "../../../theme/spacing";
 import { DownloadStatusText } from "../../downloads/components/DownloadStatusLine";
 import { getCatalogBookKey } from "../hooks/catalogQueries";
@@ -17,17 +18,21 @@ import { useLibraryCopy } from "../hooks/useLibraryCopy";
 import { CatalogBookLink } from "./CatalogBookLink";
 
 export const FEATURED_COVER_SIZE = 140;
+const MAX_COVER_SCALE = 1.5;
 
 function FeaturedBook({ book }: { book: CatalogBookSummary }): ReactElement {
   const { t } = useTranslation(["discover", "common"]);
   const { bookId, download } = useLibraryCopy(book);
+  // Grows with the text, so that the title under it does not break inside a word.
+  const coverSize =
+    FEATURED_COVER_SIZE * Math.min(useFontScale(), MAX_COVER_SCALE);
   const detail = book.durationSec
     ? formatDuration(book.durationSec)
     : t(`sources.${book.source}`);
 
   return (
-    <CatalogBookLink book={book} style={styles.book}>
-      <BookCover book={book} size={FEATURED_COVER_SIZE} />
+    <CatalogBookLink book={book} style={{ width: coverSize }}>
+      <BookCover book={book} size={coverSize} />
       <Text variant="titleSmall" numberOfLines={2} style={styles.title}>
         {book.title}
       </Text>
@@ -92,6 +97,6 @@ const styles = StyleSheet.create({
   section: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  book: { width: FEATURED_COVER_SIZE },
+
   title: { marginTop: spacing.sm },
 });

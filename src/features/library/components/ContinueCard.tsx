@@ -7,6 +7,7 @@ import { Card } from "../../../components/Card";
 import { BookCover } from "../../../components/cover/BookCover";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
+import { useFontScale } from "../../../hooks/useFontScale";
 import type { BookWithChapters } from "../../../models/Book";
 import { MIN_TOUCH_TARGET, spacing } from "../../../theme/spacing";
 import { DownloadStatusLine } from "../../downloads/components/DownloadStatusLine";
@@ -63,7 +64,8 @@ export function ContinueCard({
   const { isPlaying } = useAtomValue(playbackStateAtom);
   const chapterIndex = useAtomValue(currentChapterAtom)?.index ?? 0;
   const download = useBookDownload(book.id);
-  const [isNarrow, setNarrow] = useState(false);
+  const [cardWidth, setCardWidth] = useState(Infinity);
+  const isNarrow = cardWidth < NARROW_CARD_WIDTH * useFontScale();
   const progress = (
     <View style={styles.progress}>
       <LiveBookProgress durationSec={book.durationSec} layout="column" />
@@ -79,9 +81,7 @@ export function ContinueCard({
     >
       <Card
         style={styles.card}
-        onLayout={({ nativeEvent }) =>
-          setNarrow(nativeEvent.layout.width < NARROW_CARD_WIDTH)
-        }
+        onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
       >
         <View style={styles.row}>
           <BookCover

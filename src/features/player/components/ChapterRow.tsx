@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { clampNumber } from "../../../core/math";
 import { formatDuration } from "../../../core/time/formatting";
+import { useFontScale } from "../../../hooks/useFontScale";
 import type { Chapter } from "../../../models/Chapter";
 import { spacing } from "../../../theme/spacing";
-import { MAX_FONT_SCALE, TYPESCALE } from "../../../theme/typography";
+import { TYPESCALE } from "../../../theme/typography";
 
 const TITLE_LINE_COUNT = 2;
 
@@ -22,11 +22,7 @@ interface ChapterRowProps {
 
 /** Every row has this height, so a list can scroll to any chapter without measuring. */
 export function useChapterRowHeight(): number {
-  const fontScale = clampNumber(
-    useWindowDimensions().fontScale,
-    1,
-    MAX_FONT_SCALE,
-  );
+  const fontScale = useFontScale();
   return (
     Math.ceil(TITLE_LINE_COUNT * TYPESCALE.bodyLarge.lineHeight * fontScale) +
     spacing.md

@@ -1,23 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { BookCover } from "../../../components/cover/BookCover";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { getChapterEndSec } from "../../../core/chapters";
+import { useEntryFraction } from "../../../hooks/useEntryFraction";
 import type { Book } from "../../../models/Book";
 import type { Chapter } from "../../../models/Chapter";
-import { TRANSITION } from "../../../theme/motion";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import {
   currentChapterAtom,
@@ -53,16 +49,11 @@ function MiniPlayerBar({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const stopSummary = useStopSummary();
-  const entryFraction = useSharedValue(0);
+  const entryFraction = useEntryFraction();
   const entryStyle = useAnimatedStyle(() => ({
     opacity: entryFraction.get(),
     transform: [{ translateY: (1 - entryFraction.get()) * ENTRY_OFFSET }],
   }));
-
-  useEffect(
-    () => entryFraction.set(withTiming(1, TRANSITION)),
-    [entryFraction],
-  );
 
   return (
     <Animated.View

@@ -14,7 +14,7 @@ interface PlayerActionProps {
   children: ReactNode;
 }
 
-/** One of the four buttons under the transport controls. Under large text they wrap into rows. */
+/** One of the four buttons under the transport controls. */
 export function PlayerAction({
   caption,
   label,
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     gap: spacing.xs,
-    minWidth: "24.9%",
+    minWidth: 70,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },

@@ -26,7 +26,7 @@ import { SpeedAction } from "../components/SpeedAction";
 import { TransportControls } from "../components/TransportControls";
 
 /** Lowers a toast into the padding above the chapter's name. */
-const TOAST_OVERLAP = 28;
+const TOAST_OVERLAP = 26;
 
 /** The parts that other features contribute. */
 interface PlayerScreenProps {
@@ -83,16 +83,20 @@ export function PlayerScreen({
           />
           <TransportControls chapters={chapters} chapter={chapter} />
           <View style={styles.actions}>
-            <SpeedAction />
-            {timerAction}
-            <BookmarkAction bookId={book.id} />
-            <PlayerAction
-              caption={t("bedside.caption")}
-              label={t("bedside.label")}
-              onPress={() => navigation.navigate("Bedside")}
-            >
-              <Icon name="bed-outline" color="onSurface" />
-            </PlayerAction>
+            <View style={styles.actionPair}>
+              <SpeedAction />
+              {timerAction}
+            </View>
+            <View style={styles.actionPair}>
+              <BookmarkAction bookId={book.id} />
+              <PlayerAction
+                caption={t("bedside.caption")}
+                label={t("bedside.label")}
+                onPress={() => navigation.navigate("Bedside")}
+              >
+                <Icon name="bed-outline" color="onSurface" />
+              </PlayerAction>
+            </View>
           </View>
         </View>
       </ScrollContent>
@@ -110,4 +114,6 @@ const styles = StyleSheet.create({
   // The chapter button's own padding separates it from the title.
   controls: { marginTop: -spacing.lg },
   actions: { flexDirection: "row", flexWrap: "wrap" },
+  // Under large text, the four actions wrap into two rows of two.
+  actionPair: { flexGrow: 1, flexDirection: "row" },
 });

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,11 +17,15 @@ import { RestoreBanner } from "../components/RestoreBanner";
 import { SubscribedState } from "../components/SubscribedState";
 import { useRestorePurchases } from "../hooks/useRestorePurchases";
 
+/** In a lower viewport, the logo would push the plans out of view. */
+const MIN_HEIGHT_WITH_LOGO = 620;
+
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation("subscription");
   const isPremium = useAtomValue(isPremiumAtom);
   const { isRestoring, restoreMessage, restorePurchases } =
     useRestorePurchases();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   useSignInRedirect();
 
   if (isPremium) {
@@ -41,9 +45,12 @@ export function PaywallScreen(): ReactElement {
       }
     >
       {restoreMessage !== null && <RestoreBanner message={restoreMessage} />}
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent
+        contentContainerStyle={styles.content}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      >
         <View style={styles.introduction}>
-          <AppLogo size={56} />
+          {viewportHeight >= MIN_HEIGHT_WITH_LOGO && <AppLogo size={56} />}
           <Text role="heading" variant="headlineLarge" style={styles.headline}>
             {t("headline")}
           </Text>

@@ -6,6 +6,7 @@ import { signInTestAccount } from "../../../../dev/samples/testLogin";
 import { startDownload } from "../../../support/downloads";
 import { openTab, pressControl, renderApp } from "../../../support/renderApp";
 import {
+  addBook,
   advanceSeconds,
   launchApp,
   performAction,
@@ -243,4 +244,19 @@ describe("errors", () => {
 
     expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
   });
+});
+
+it("continues a search that the Library had no match for", async () => {
+  const app = await launchApp();
+  await signInTestAccount(app);
+  await addBook(app);
+  await renderApp(app);
+  await pressControl("Search your library");
+  await performAction(() => typeSearchText("walden"));
+
+  await pressControl("Look in Discover");
+
+  expect(screen.getByLabelText("Title, author or keyword")).toHaveDisplayValue(
+    "walden",
+  );
 });

@@ -47,7 +47,7 @@ test("explains a Play that a call refuses", async () => {
   const { platform } = await launchPlayerScreen();
   await performAction(platform.audioSession.beginCall);
   await pressControl("Play");
-  expect(screen.getByRole("alert")).toHaveTextContent(/in use by a call/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/is using the audio/);
 });
 
 test.each([[["Start again"]], [["Play", "Play from the beginning"]]])(
