@@ -1,21 +1,16 @@
-import { readFileSync } from "node:fs";
-
 import { expect } from "@playwright/test";
 
 import { buildStepFeed } from "../../dev/samples/heartRateFeeds";
 import { test } from "./support/fixtures";
+import {
+  getBookControl,
+  importFixtures,
+  importLongBook,
+} from "./support/libraryActions";
+import { startNight } from "./support/playerSteps";
 import type { PreviewPage } from "./support/PreviewPage";
 
 const ONSET_MIN = 21;
-
-/** Over an hour of narration. */
-const LONG_BOOK = {
-  name: "The River.mp3",
-  mimeType: "audio/mpeg",
-  buffer: Buffer.concat(
-    Array(120).fill(readFileSync("dev/public/narration.mp3")),
-  ),
-};
 
 const HEART_RATE_FILE = {
   name: "night.csv",
@@ -34,22 +29,16 @@ function getPositionSec({ page }: PreviewPage) {
   return page.evaluate(() => window.preview.player.getPositionSec());
 }
 
-async function importAndPlay(app: PreviewPage, file, title: RegExp) {
-  const fileChooser = app.page.waitForEvent("filechooser");
-  await app.pressControl("Import");
-  await (await fileChooser).setFiles(file);
-  await app.pressControl(title);
+async function startBook(app: PreviewPage, title: string) {
+  await getBookControl(app, title).click();
   await app.pressControl("Start listening");
 }
 
 test("an imported M4B plays, and resumes within 5 s after a relaunch", async ({
   app,
 }) => {
-  await importAndPlay(
-    app,
-    "test/fixtures/audio/twelve-chapters.m4b",
-    /^The Lighthouse Year/,
-  );
+  await importFixtures(app, "twelve-chapters.m4b");
+  await startBook(app, "The Lighthouse Year");
   await expect
     .poll(async () => (await app.getAudioState()).currentTime)
     .toBeGreaterThan(7);
@@ -66,12 +55,13 @@ test("the book pauses on sleep, and the Morning Summary rewinds with Undo", asyn
   app,
 }) => {
   await app.enablePremium();
-  await importAndPlay(app, LONG_BOOK, /^The River/);
+  await importLongBook(app, "The River");
+  await startBook(app, "The River");
   await app.operatePanel((panel) =>
     panel.getByLabel("Heart-rate CSV file").setInputFiles(HEART_RATE_FILE),
   );
   await app.pressControl("Bedside Mode");
-  await app.pressControl(/Start night/, "switch");
+  await startNight(app);
 
   await app.advanceSeconds((ONSET_MIN + 11) * 60);
   expect((await app.getAudioState()).paused).toBe(true);

@@ -79,3 +79,16 @@ test("Bedside Mode's mean luminance is under 1%", async ({ app }) => {
   await app.getControl("+ 10 min").waitFor();
   expect(await measureMeanLuminance(app.page)).toBeLessThan(0.01);
 });
+
+test.describe("with motion", () => {
+  test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
+  test("a sheet's field takes the focus while the sheet fades in", async ({
+    app,
+  }) => {
+    await app.pressControl("Add bookmark");
+    await app.pressControl("Add note");
+
+    await expect(app.getControl("Note", "textbox")).toBeFocused();
+  });
+});

@@ -24,7 +24,7 @@ test("the panel's watch controls playback, the timer and the night", async ({
     const watch = panel.getByRole("region", { name: "Watch", exact: true });
     for (const [name, expectedDisplay] of EXPECTED_DISPLAY_BY_CONTROL) {
       await watch.getByRole("button", { name, exact: true }).click();
-      await expect(watch.getByRole("paragraph")).toHaveText(expectedDisplay);
+      await expect(watch.getByRole("status")).toHaveText(expectedDisplay);
     }
   });
 });

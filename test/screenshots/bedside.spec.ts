@@ -1,8 +1,7 @@
 import { expect } from "@playwright/test";
 
 import type { WatchStatus } from "../../src/core/platform/WatchConnection";
-import { openPlayingPlayer } from "../e2e/support/playerSteps";
-import type { PreviewPage } from "../e2e/support/PreviewPage";
+import { openPlayingPlayer, startNight } from "../e2e/support/playerSteps";
 import { test } from "./support/fixtures";
 
 const WATCH_STATES: [WatchStatus, string][] = [
@@ -12,12 +11,6 @@ const WATCH_STATES: [WatchStatus, string][] = [
   ["unreachable", "watch-disconnected"],
 ];
 
-function enablePremium(app: PreviewPage) {
-  return app.operatePanel((panel) =>
-    panel.getByRole("checkbox", { name: "Premium" }).click(),
-  );
-}
-
 test.beforeEach(async ({ app }) => {
   await openPlayingPlayer(app);
   await app.pressControl("Bedside Mode");
@@ -25,24 +18,19 @@ test.beforeEach(async ({ app }) => {
 
 test("before a night", async ({ app, captureScreen }) => {
   await captureScreen("bedside-locked");
-  await enablePremium(app);
+  await app.enablePremium();
   await expect(app.getText("Pauses when you fall asleep")).toBeVisible();
   await captureScreen("bedside-no-timer");
   for (const [status, stateName] of WATCH_STATES) {
-    await app.page.evaluate(
-      (newStatus) =>
-        window.preview.platform.watchConnection.setStatus(newStatus),
-      status,
-    );
+    await app.setWatchStatus(status);
     await captureScreen(`bedside-${stateName}`);
   }
 });
 
 test("during a night", async ({ app, captureScreen }) => {
-  await enablePremium(app);
+  await app.enablePremium();
   await app.pressPanelButton("Weak signal");
-  await app.pressControl(/^Start night/, "switch");
-  await expect(app.getText("Sleep well")).toBeVisible();
+  await startNight(app);
   await captureScreen("bedside-night-active");
   await app.pressControl("Set timer for 30 min");
   await expect(app.getControl("+ 10 min")).toBeVisible();

@@ -1,17 +1,11 @@
 import { expect } from "@playwright/test";
 
-import {
-  holdRequests,
-  searchBooks,
-  setNetworkSwitch,
-} from "../e2e/support/discover";
+import { searchBooks, setNetworkSwitch } from "../e2e/support/discover";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { signInDirectly } from "../e2e/support/signIn";
-import { test } from "./support/fixtures";
+import { LONG_TITLE, test } from "./support/fixtures";
 
 const BOOK_URL = /discover\/book/;
-const LONG_TITLE =
-  "The Life and Strange Surprising Adventures of Robinson Crusoe, of York, Mariner, Who Lived Eight and Twenty Years All Alone in an Uninhabited Island on the Coast of America, Near the Mouth of a River";
 
 async function openDiscover(app: PreviewPage) {
   await signInDirectly(app);
@@ -22,7 +16,7 @@ test("Discover", async ({ app, captureScreen }) => {
   await app.openTab("Discover");
   await captureScreen("discover-signed-out");
 
-  const releaseFirstPage = await holdRequests(app, /search.*page=1/);
+  const releaseFirstPage = await app.holdRequests(/search.*page=1/);
   await signInDirectly(app);
   await captureScreen("discover-skeleton");
   releaseFirstPage();
@@ -44,7 +38,7 @@ test("Discover", async ({ app, captureScreen }) => {
 
 test("Discover on a bad connection", async ({ app, captureScreen }) => {
   await app.page.route(/search.*(page=2|q=walden)/, (route) => route.abort());
-  const releaseSecondPage = await holdRequests(app, /search.*page=2/);
+  const releaseSecondPage = await app.holdRequests(/search.*page=2/);
   await openDiscover(app);
   // A click that has to scroll first is taken for a scroll gesture.
   await app.getControl("All").dispatchEvent("click");
@@ -76,7 +70,7 @@ test("Discover on a bad connection", async ({ app, captureScreen }) => {
 
 test("catalog book", async ({ app, captureScreen }) => {
   await app.page.route(BOOK_URL, (route) => route.abort(), { times: 1 });
-  const releaseBook = await holdRequests(app, BOOK_URL);
+  const releaseBook = await app.holdRequests(BOOK_URL);
   await openDiscover(app);
   await app.pressControl(/The Secret Garden/);
   await captureScreen("catalog-book-loading");
@@ -95,7 +89,7 @@ test("catalog book", async ({ app, captureScreen }) => {
 });
 
 test("catalog book download", async ({ app, captureScreen }) => {
-  const releaseSections = await holdRequests(app, /chapter_0[2-5]/);
+  const releaseSections = await app.holdRequests(/chapter_0[2-5]/);
   await openDiscover(app);
   await app.pressControl(/The Secret Garden/);
   await app.pressControl(/^Download/);

@@ -4,10 +4,7 @@ import {
   swipeBook,
 } from "../e2e/support/libraryActions";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
-import { test } from "./support/fixtures";
-
-const LONG_TITLE =
-  "The Life and Strange Surprizing Adventures of Robinson Crusoe of York, Mariner, Who Lived Eight and Twenty Years All Alone in an Uninhabited Island on the Coast of America, Near the River of Oroonoque";
+import { LONG_TITLE, test } from "./support/fixtures";
 
 async function renameBook(app: PreviewPage, title: string) {
   await app.pressControl("More options");

@@ -1,14 +1,5 @@
-import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { signInDirectly } from "../e2e/support/signIn";
 import { test } from "./support/fixtures";
-
-/** Holds each request to `url` until the returned function is called. */
-async function holdRequests(app: PreviewPage, url: string) {
-  let releaseRequests = () => {};
-  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await app.page.route(url, (route) => release.then(() => route.continue()));
-  return releaseRequests;
-}
 
 test.beforeEach(async ({ app }) => {
   await signInDirectly(app);
@@ -17,7 +8,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test("paywall before a purchase", async ({ app, captureScreen }) => {
-  const releasePlans = await holdRequests(app, "**/plans");
+  const releasePlans = await app.holdRequests(/\/plans$/);
   await app.page.route("**/plans", (route) => route.abort(), { times: 1 });
   await app.pressControl("See plans");
   await app.getControl("Retry").waitFor();
@@ -43,7 +34,7 @@ test("paywall before a purchase", async ({ app, captureScreen }) => {
 });
 
 test("paywall during and after a purchase", async ({ app, captureScreen }) => {
-  const releasePurchase = await holdRequests(app, "**/dev/purchase");
+  const releasePurchase = await app.holdRequests(/dev\/purchase$/);
   await app.pressControl("See plans");
   await app.pressControl("Start free trial");
   await captureScreen("paywall-purchasing");

@@ -2,11 +2,7 @@ import { expect } from "@playwright/test";
 
 import { openPlayingPlayer } from "../e2e/support/playerSteps";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
-import { test } from "./support/fixtures";
-
-const LONG_TITLE = "The Life and Strange Surprising Adventures of a Mariner "
-  .repeat(4)
-  .slice(0, 200);
+import { LONG_TITLE, test } from "./support/fixtures";
 
 /** Runs `sql`, then has the player read its book again. */
 function changeStoredBooks(

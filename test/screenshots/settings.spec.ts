@@ -46,7 +46,7 @@ test("subscription and account settings", async ({ app, captureScreen }) => {
 
   await app.pressPanelButton("Expire the token");
   await app.getText("Your sign-in has expired").waitFor();
-  await captureScreen("signin-session-expired");
+  await captureScreen("sign-in-session-expired");
   await app.pressControl("Back");
   await captureScreen("settings-subscription-session-expired");
 });

@@ -20,34 +20,34 @@ test("sign-in", async ({ app, captureScreen }) => {
   await app.openTab("Settings");
   await app.pressControl(/^Account/);
   await app.pressControl("Sign in");
-  await captureScreen("signin-email");
+  await captureScreen("sign-in-email");
 
   await submitEmail(app, "listener@example");
   await app.getText("Enter an email address").waitFor();
-  await captureScreen("signin-invalid-email");
+  await captureScreen("sign-in-invalid-email");
 
   await failNextRequest(app, "rate_limited");
   await submitEmail(app, EMAIL);
   await app.getText("Too many requests").waitFor();
-  await captureScreen("signin-rate-limited");
+  await captureScreen("sign-in-rate-limited");
 
   await app.page.route("**/auth/*", (route) => route.abort(), { times: 1 });
   await submitEmail(app, EMAIL);
   await app.getText("Couldn’t reach Dozemark").waitFor();
-  await captureScreen("signin-server-unreachable");
+  await captureScreen("sign-in-server-unreachable");
 
   await submitEmail(app, EMAIL);
   await enterCode(app, "482");
-  await captureScreen("signin-code");
+  await captureScreen("sign-in-code");
 
   await failNextRequest(app, "wrong_code");
   await enterCode(app, "482917");
   await app.getText("That code isn’t right").waitFor();
-  await captureScreen("signin-wrong-code");
+  await captureScreen("sign-in-wrong-code");
 
   await app.advanceSeconds(30);
   await failNextRequest(app, "expired_code");
   await enterCode(app, "482971");
   await app.getText("That code has expired").waitFor();
-  await captureScreen("signin-expired-code");
+  await captureScreen("sign-in-expired-code");
 });

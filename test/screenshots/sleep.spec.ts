@@ -1,13 +1,6 @@
 import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { test } from "./support/fixtures";
 
-function setWatchStatus({ page }: PreviewPage, status) {
-  return page.evaluate(
-    (value) => window.preview.platform.watchConnection.setStatus(value),
-    status,
-  );
-}
-
 async function openSampleHistory(app: PreviewPage) {
   await app.enablePremium();
   await app.loadSamples();
@@ -19,7 +12,7 @@ test("before the first night", async ({ app, captureScreen }) => {
   await captureScreen("sleep-teaser");
   await app.enablePremium();
   await captureScreen("sleep-no-nights");
-  await setWatchStatus(app, "notPaired");
+  await app.setWatchStatus("notPaired");
   await captureScreen("sleep-no-watch");
 });
 
@@ -46,7 +39,7 @@ test("a night without a signal", async ({ app, page, captureScreen }) => {
   await page.evaluate(() => window.preview.night.startNight());
   await app.advanceSeconds(12 * 60);
   await captureScreen("sleep-weak-signal");
-  await setWatchStatus(app, "unreachable");
+  await app.setWatchStatus("unreachable");
   await captureScreen("sleep-watch-disconnected");
 });
 

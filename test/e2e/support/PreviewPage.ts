@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import type { WatchStatus } from "../../../src/core/platform/WatchConnection";
+
 const FAST_FORWARD_TIMEOUT_MS = 90_000;
 
 /** The browser preview: the app in `phone`, and its control panel. */
@@ -37,7 +39,7 @@ export class PreviewPage {
   }
 
   async operatePanel(operation: (panel: Locator) => Promise<unknown>) {
-    const toggle = this.page.getByRole("button", { name: "Preview controls" });
+    const toggle = this.page.getByTitle("Preview controls");
     await toggle.dispatchEvent("click");
     await operation(this.page.getByRole("complementary"));
     await toggle.dispatchEvent("click");
@@ -79,6 +81,27 @@ export class PreviewPage {
       (durationMs) => window.preview.platform.clock.advanceTime(durationMs),
       seconds * 1000,
     );
+  }
+
+  setWatchStatus(status: WatchStatus) {
+    return this.page.evaluate(
+      (newStatus) =>
+        window.preview.platform.watchConnection.setStatus(newStatus),
+      status,
+    );
+  }
+
+  /** Holds the requests that match `url` until the returned function is called. */
+  async holdRequests(url: RegExp) {
+    let releaseRequests = () => {};
+    const release = new Promise<void>((resolve) => {
+      releaseRequests = resolve;
+    });
+    await this.page.route(url, async (route) => {
+      await release;
+      await route.fallback();
+    });
+    return releaseRequests;
   }
 
   getAudioState() {

@@ -13,16 +13,3 @@ export function setNetworkSwitch(
     panel.getByLabel(label, { exact: true }).setChecked(isChecked),
   );
 }
-
-/** Holds the requests that match `url` until the returned function is called. */
-export async function holdRequests({ page }: PreviewPage, url: RegExp) {
-  let releaseRequests = () => {};
-  const release = new Promise<void>((resolve) => {
-    releaseRequests = resolve;
-  });
-  await page.route(url, async (route) => {
-    await release;
-    await route.fallback();
-  });
-  return releaseRequests;
-}

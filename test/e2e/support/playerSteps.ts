@@ -11,3 +11,9 @@ export async function openPlayingPlayer(app: PreviewPage) {
   await app.pressControl("Play");
   await expect(app.getControl("Pause")).toBeVisible();
 }
+
+/** Switches on Start night in Bedside Mode, which first waits for a possible second tap. */
+export async function startNight(app: PreviewPage) {
+  await app.pressControl(/^Start night/, "switch");
+  await app.getText("Sleep well").waitFor();
+}

@@ -16,6 +16,12 @@ const SAFE_AREA_INSETS =
   height > 700 ? { top: 47, bottom: 20 } : { top: 20, bottom: 0 };
 const TRANSITION_DURATION_MS = 350;
 
+export const COLOR_SCHEMES = ["light", "dark"] as const;
+
+/** A title of the maximum length, 200 characters. */
+export const LONG_TITLE =
+  "The Life and Strange Surprising Adventures of Robinson Crusoe of York, Mariner, Who Lived Eight and Twenty Years All Alone in an Uninhabited Island on the Coast of America, Near the River of Oroonoque";
+
 /** Imitates the system's text size, with the limit that the app's Text component sets. */
 function scaleText(page: Page) {
   return page.evaluate((requestedScale) => {
@@ -45,6 +51,22 @@ function scaleText(page: Page) {
   }, Number(SCREENSHOT_TEXT_SCALE));
 }
 
+/** Writes `<fileStem>.png`. An accessibility violation fails the test, which still takes its other captures. */
+export async function saveCapture(page: Page, fileStem: string) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  if (SCREENSHOT_TEXT_SCALE !== "1") {
+    await scaleText(page);
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+  }
+  await page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, `${fileStem}.png`),
+    style: ".panel-toggle { display: none }",
+  });
+  expect.soft(await findAccessibilityViolations(page), fileStem).toEqual([]);
+}
+
 export const test = baseTest.extend<{
   captureScreen: (name: string) => Promise<void>;
 }>({
@@ -63,20 +85,12 @@ export const test = baseTest.extend<{
     await provideFixture(async (name) => {
       // Holds the clock, so that a toast does not expire between the two captures.
       await page.evaluate(() => window.preview.platform.clock.holdTime());
-      for (const colorScheme of ["light", "dark"] as const) {
+      for (const colorScheme of COLOR_SCHEMES) {
         await page.evaluate(
           (appearance) => window.preview.updateSettings({ appearance }),
           colorScheme,
         );
-        await scaleText(page);
-        await page.waitForTimeout(TRANSITION_DURATION_MS);
-        await page.screenshot({
-          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`),
-          style: ".panel-toggle { display: none }",
-        });
-        expect
-          .soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`)
-          .toEqual([]);
+        await saveCapture(page, `${name}-${colorScheme}`);
       }
       await page.evaluate(() => window.preview.platform.clock.releaseTime());
     });
