@@ -11,11 +11,11 @@ import {
   SECONDS_PER_MINUTE,
 } from "../../src/core/time/constants";
 import { formatTimestamp } from "../../src/core/time/timestamps";
-import { findPositionAt } from "../../src/features/sleep/services/listeningSegments";
 import {
   createNight,
   type NightRecording,
-} from "../../src/features/sleep/services/nightOpening";
+} from "../../src/features/sleep/services/lifecycle/nightOpening";
+import { findPositionAt } from "../../src/features/sleep/services/listeningSegments";
 import { getNightPeriod } from "../../src/features/sleep/services/nightSchedule";
 import type { NightPause } from "../../src/models/NightPause";
 import type { FeedSample } from "../fakes/fakeHeartRateSource";

@@ -4,8 +4,8 @@ import { setPremium } from "../../dev/samples/premium";
 import { listNightHistory } from "../../src/core/database/repositories/nightHistoryRepository";
 import { insertNights } from "../../src/core/database/repositories/nightRepository";
 import { latestNightAtom } from "../../src/features/sleep/atoms/nightAtoms";
+import { createNight } from "../../src/features/sleep/services/lifecycle/nightOpening";
 import { findNightDetail } from "../../src/features/sleep/services/nightDetail";
-import { createNight } from "../../src/features/sleep/services/nightOpening";
 import { getNightPeriod } from "../../src/features/sleep/services/nightSchedule";
 import {
   addBook,

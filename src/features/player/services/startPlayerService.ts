@@ -9,21 +9,21 @@ import {
   playerServiceAtom,
   speedAtom,
 } from "../atoms/playerAtoms";
-import { createBookLoader } from "./bookLoader";
-import { createCommandQueue } from "./commandQueue";
-import { startDownloadWaiting } from "./downloadWaiting";
-import { startInterruptionHandling } from "./interruptionHandling";
-import { offerJumpUndo } from "./jumpUndo";
-import { startOutputSuspension } from "./outputSuspension";
-import { createPlaybackController } from "./playbackController";
+import { startInterruptionHandling } from "./audioSession/interruptionHandling";
+import { startOutputSuspension } from "./audioSession/outputSuspension";
+import { startRemoteControl } from "./audioSession/remoteControl";
+import { startRouteMonitoring } from "./audioSession/routeMonitoring";
+import { createBookLoader } from "./playback/bookLoader";
+import { createCommandQueue } from "./playback/commandQueue";
+import { startDownloadWaiting } from "./playback/downloadWaiting";
+import { createPlaybackController } from "./playback/playbackController";
+import { createSpeedController } from "./playback/speedController";
+import { createVolumeController } from "./playback/volumeController";
 import type { PlayerEvents, PlayerService } from "./PlayerService";
-import { startSessionRecording } from "./positionHistory";
-import { startPositionPublishing } from "./positionPublishing";
-import { startProgressSaving } from "./progressSaving";
-import { startRemoteControl } from "./remoteControl";
-import { startRouteMonitoring } from "./routeMonitoring";
-import { createSpeedController } from "./speedController";
-import { createVolumeController } from "./volumeController";
+import { offerJumpUndo } from "./position/jumpUndo";
+import { startSessionRecording } from "./position/positionHistory";
+import { startPositionPublishing } from "./position/positionPublishing";
+import { startProgressSaving } from "./position/progressSaving";
 
 /** Resolves once the last played book is loaded at its saved position. */
 export async function startPlayerService(

@@ -19,21 +19,25 @@ import {
   isReminderPressPendingAtom,
   offerBookIdAtom,
 } from "../atoms/rewindAtoms";
-import { startMorningSummary } from "./morningSummary";
-import { startNightLifecycle } from "./nightLifecycle";
-import { createNight, openNight, readNightRecording } from "./nightOpening";
-import { getRemappingChanges } from "./nightRemapping";
+import { startNightLifecycle } from "./lifecycle/nightLifecycle";
+import {
+  createNight,
+  openNight,
+  readNightRecording,
+} from "./lifecycle/nightOpening";
+import { startNightTimeout } from "./lifecycle/nightTimeout";
 import { getNightPeriod } from "./nightSchedule";
 import type { NightService } from "./NightService";
-import { createNightStore } from "./nightStore";
-import { startNightTimeout } from "./nightTimeout";
-import { loadOfferBook, refreshOfferBook } from "./offerBookLoading";
-import { createRewindActions } from "./rewindActions";
+import { getRemappingChanges } from "./recording/nightRemapping";
+import { createNightStore } from "./recording/nightStore";
+import { createSegmentRecorder } from "./recording/segmentRecorder";
+import { startMorningSummary } from "./rewind/morningSummary";
+import { loadOfferBook, refreshOfferBook } from "./rewind/offerBookLoading";
+import { createRewindActions } from "./rewind/rewindActions";
 import {
   requestReminderPermission,
   startRewindReminder,
-} from "./rewindReminder";
-import { createSegmentRecorder } from "./segmentRecorder";
+} from "./rewind/rewindReminder";
 
 /** Resolves once the night of the previous process, if any, is restored. */
 export async function startNightService(

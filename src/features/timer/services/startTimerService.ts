@@ -6,7 +6,7 @@ import type {
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
-import { recordPosition } from "../../player/services/positionHistory";
+import { recordPosition } from "../../player/services/position/positionHistory";
 import { isTemporaryStop } from "../../player/services/stopReasons";
 import { timerServiceAtom } from "../atoms/timerAtoms";
 import { startTimerCountdown } from "./timerCountdown";

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { findProgress } from "../../../../src/core/database/repositories/progressRepository";
 import { MS_PER_MINUTE } from "../../../../src/core/time/constants";
 import { renderApp } from "../../../support/renderApp";
-import { getStopReason, launchWithTimer } from "./support";
+import { getStopReason, launchWithTimer } from "./timerScenarios";
 
 /** As Android does with the screen off: no component tree, and no JS timer ever fires. */
 async function launchInBackground() {

@@ -4,7 +4,7 @@ import {
   advanceSeconds,
   launchPlayingApp,
 } from "../../../support/testApp";
-import { getStopReason } from "./support";
+import { getStopReason } from "./timerScenarios";
 
 async function launchWithChapterTimer(options = {}) {
   const app = await launchPlayingApp({

@@ -9,7 +9,7 @@ import {
   launchPlayingApp,
 } from "../../../support/testApp";
 import { START_TIME_MS } from "../../../support/testPlatform";
-import { getStopReason, launchWithTimer } from "./support";
+import { getStopReason, launchWithTimer } from "./timerScenarios";
 
 test("keeps the full volume until the time is up", async () => {
   const app = await launchWithTimer(1);
