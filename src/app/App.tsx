@@ -16,7 +16,6 @@ import { ErrorBoundary } from "./ErrorBoundary";
 import { FailureScreen } from "./FailureScreen";
 import type { Runtime, RuntimeLoader } from "./runtimeLoader";
 import { RuntimeProviders } from "./RuntimeProviders";
-import { ScreenLayer } from "./ScreenLayer";
 
 export function App({
   loadRuntime,
@@ -65,9 +64,7 @@ function RuntimeContent({
   return (
     <ErrorBoundary logger={runtime.context.logger}>
       <RuntimeProviders context={runtime.context}>
-        <ScreenLayer>
-          <AppNavigator />
-        </ScreenLayer>
+        <AppNavigator />
       </RuntimeProviders>
     </ErrorBoundary>
   );

@@ -23,9 +23,16 @@ import { SubscriptionScreen } from "../features/subscription/screens/Subscriptio
 import { WatchSettingsScreen } from "../features/watch/screens/WatchSettingsScreen";
 import { HomeTabs } from "./HomeTabs";
 import { PlayerRoute } from "./PlayerRoute";
+import { ScreenLayer } from "./ScreenLayer";
 import type { StackRoutes } from "./types";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 on, a swipe anywhere would go back, competing with the scrubber and the chart.
+  fullScreenGestureEnabled: false,
+};
 
 // Not `presentation: "modal"`, which iOS would draw over the sheets and the toast.
 const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
@@ -42,7 +49,14 @@ const BEDSIDE_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      layout={({ state, children }) => (
+        <ScreenLayer focusedRouteName={state.routes[state.index].name}>
+          {children}
+        </ScreenLayer>
+      )}
+    >
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="BookDetail" component={BookDetailScreen} />
       <Stack.Screen

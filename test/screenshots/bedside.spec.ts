@@ -39,4 +39,12 @@ test("during a night", async ({ app, captureScreen }) => {
   await app.advanceSeconds(11 * 60);
   await expect(app.getText("Watch signal weak.")).toBeVisible();
   await captureScreen("bedside-weak-signal");
+
+  await app.page.evaluate(() => {
+    window.preview.player.pausePlayback = () =>
+      Promise.reject(new Error("Injected failure"));
+  });
+  await app.pressControl("Pause");
+  await app.getText("That didn’t work").waitFor();
+  await captureScreen("bedside-toast");
 });

@@ -6,6 +6,7 @@ import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "../../../components/Text";
+import { useToastOffset } from "../../../hooks/useToastOffset";
 import { MIN_TOUCH_TARGET, spacing } from "../../../theme/spacing";
 import { BEDSIDE_THEME } from "../../../theme/themes";
 import { BedsidePlayButton } from "../components/BedsidePlayButton";
@@ -20,6 +21,8 @@ export function BedsideScreen(): ReactElement {
   const exitScreen = (): void => navigation.goBack();
   const dispatchTap = useDoubleTap(exitScreen);
   useDimmedScreen();
+  // A toast replaces the exit hint, clear of the toggle above it.
+  useToastOffset(-spacing.md);
 
   return (
     <ThemeProvider theme={BEDSIDE_THEME}>

@@ -19,6 +19,7 @@ const ICONS: Record<
   canceled: { name: "cloud-outline", color: "onSurfaceVariant" },
 };
 
+/** Adds its label to that of the row around it, and is no screen reader stop of its own. */
 export function DownloadStateIcon({
   state,
 }: {
@@ -26,7 +27,7 @@ export function DownloadStateIcon({
 }): ReactElement {
   const { t } = useTranslation("discover");
   return (
-    <View accessible role="img" aria-label={t(`downloadStates.${state}`)}>
+    <View role="img" aria-label={t(`downloadStates.${state}`)}>
       <Icon size={20} {...ICONS[state]} />
     </View>
   );

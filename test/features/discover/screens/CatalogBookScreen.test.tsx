@@ -87,7 +87,9 @@ describe("Download", () => {
 
     expect(screen.getByText("Downloading 2 of 4")).toBeOnTheScreen();
     expect(
-      screen.getAllByRole("img").map(({ props }) => props["aria-label"]),
+      screen
+        .getAllByLabelText(/^(Downloaded|Downloading|Waiting)$/)
+        .map(({ props }) => props["aria-label"]),
     ).toEqual(["Downloaded", "Downloading", "Downloading", "Waiting"]);
   });
 

@@ -102,7 +102,7 @@ describe("browsing", () => {
     expect(queryBook("Walden")).toHaveTextContent(/Downloading 4 of 4/);
     await walden.finishSection(3);
 
-    expect(screen.getByRole("img", { name: "Downloaded" })).toBeOnTheScreen();
+    expect(screen.getByLabelText("Downloaded")).toBeOnTheScreen();
   });
 });
 

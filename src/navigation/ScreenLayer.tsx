@@ -1,22 +1,35 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider, useTheme } from "react-native-paper";
 
 import { openSheetCountAtom } from "../atoms/sheetAtoms";
 import { ToastHost } from "../components/ToastHost";
+import { BEDSIDE_THEME } from "../theme/themes";
+import type { StackRoutes } from "./types";
+
+interface ScreenLayerProps {
+  focusedRouteName: keyof StackRoutes;
+  children: ReactNode;
+}
 
 /** The layer under the sheets: the screens and the toast. */
 export function ScreenLayer({
+  focusedRouteName,
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
+}: ScreenLayerProps): ReactElement {
+  const theme = useTheme();
   const isCovered = useAtomValue(openSheetCountAtom) > 0;
 
   return (
     <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
       {children}
-      <ToastHost />
+      {/* In the app's own colors, a toast would light up Bedside Mode. */}
+      <ThemeProvider
+        theme={focusedRouteName === "Bedside" ? BEDSIDE_THEME : theme}
+      >
+        <ToastHost />
+      </ThemeProvider>
     </View>
   );
 }
