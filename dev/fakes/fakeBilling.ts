@@ -54,16 +54,16 @@ export function createFakeBilling(
     const serverBilling = createNativeBilling(apiClient);
     return {
       getPlans: serverBilling.getPlans,
-      async purchase(planId) {
+      async purchasePlan(planId) {
         if (purchaseErrorCode !== null) {
           throw new PurchaseError(purchaseErrorCode);
         }
         await setPremiumOverride(storage, null);
         return reportPurchase(apiClient, planId);
       },
-      async restore() {
+      async restorePurchases() {
         await setPremiumOverride(storage, null);
-        return serverBilling.restore();
+        return serverBilling.restorePurchases();
       },
       async getEntitlement() {
         const override = await storage.getSecret(OVERRIDE_KEY);

@@ -20,7 +20,7 @@ export interface FakeClock extends Clock {
 
 export function createFakeClock(
   startTimeMs: number,
-  waitForPendingWork: () => Promise<void>,
+  flushPendingTasks: () => Promise<void>,
 ): FakeClock {
   const { addListener, emitEvent } = createEventEmitter<ClockEvents>();
   const simulation = createEventEmitter<SimulationEvents>();
@@ -37,7 +37,7 @@ export function createFakeClock(
       emitEvent("tick");
     },
     async advanceTime(durationMs) {
-      await waitForPendingWork();
+      await flushPendingTasks();
       for (
         let remainingMs = durationMs;
         remainingMs > 0;
@@ -47,7 +47,7 @@ export function createFakeClock(
         currentTimeMs += elapsedMs;
         simulation.emitEvent("advanced", { elapsedMs });
         emitEvent("tick");
-        await waitForPendingWork();
+        await flushPendingTasks();
       }
     },
   };

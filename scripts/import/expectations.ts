@@ -118,11 +118,11 @@ function compareBooks(
 
 function sortOutcome({ books, rejections }: ImportOutcome): ImportOutcome {
   return {
-    books: books.toSorted((first, second) =>
-      first.chapters[0].file.localeCompare(second.chapters[0].file),
+    books: books.toSorted((left, right) =>
+      left.chapters[0].file.localeCompare(right.chapters[0].file),
     ),
-    rejections: rejections.toSorted((first, second) =>
-      first.file.localeCompare(second.file),
+    rejections: rejections.toSorted((left, right) =>
+      left.file.localeCompare(right.file),
     ),
   };
 }

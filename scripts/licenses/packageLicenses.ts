@@ -89,7 +89,7 @@ export function listPackageLicenses(
       directories.add(directory);
     }
   }
-  return [...licensesByName.values()].sort((first, second) =>
-    first.name < second.name ? -1 : 1,
+  return [...licensesByName.values()].sort((left, right) =>
+    left.name < right.name ? -1 : 1,
   );
 }

@@ -27,18 +27,18 @@ const TARGETS: Target[] = [
   {
     setName: "bedtime",
     includeMotion: false,
-    limits: [["timelyCount", ">=", 18], ...BEDTIME_LIMITS],
+    limits: [["inWindowCount", ">=", 18], ...BEDTIME_LIMITS],
   },
   {
     setName: "bedtime",
     includeMotion: true,
-    limits: [["timelyCount", ">=", 20], ...BEDTIME_LIMITS],
+    limits: [["inWindowCount", ">=", 20], ...BEDTIME_LIMITS],
   },
   {
     setName: "resumed",
     includeMotion: true,
     limits: [
-      ["timelyCount", ">=", 9],
+      ["inWindowCount", ">=", 9],
       ["earlyCount", "<=", 0],
     ],
   },
@@ -46,7 +46,7 @@ const TARGETS: Target[] = [
     setName: "resumed",
     includeMotion: false,
     limits: [
-      ["timelyCount", ">=", 5],
+      ["inWindowCount", ">=", 5],
       ["earlyCount", "<=", 2],
     ],
   },
@@ -54,7 +54,7 @@ const TARGETS: Target[] = [
     setName: "long_wake",
     includeMotion: false,
     limits: [
-      ["timelyCount", ">=", 13],
+      ["inWindowCount", ">=", 13],
       ["earlyCount", "<=", 5],
     ],
   },

@@ -30,7 +30,7 @@ const METHODS: Record<string, (recording: Recording) => ReplayResult> = {
 const SCORE_LABELS: [keyof Scores, string][] = [
   ["nightCount", "Nights"],
   ["earlyCount", "Detected before onset"],
-  ["timelyCount", "Detected within 60 min after onset"],
+  ["inWindowCount", "Detected within 60 min after onset"],
   ["undetectedCount", "No decision"],
   ["medianDelayMin", "Median delay (min)"],
   ["medianOnsetErrorMin", "Median absolute onset error (min)"],

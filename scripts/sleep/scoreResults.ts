@@ -3,7 +3,7 @@ import { findMedian } from "../../src/features/sleep/services/statistics";
 import type { OnsetLabels } from "./recordings";
 import type { ReplayResult } from "./replayRecording";
 
-const MAX_TIMELY_DELAY_MIN = 60;
+const DETECTION_WINDOW_MIN = 60;
 const LATE_ONSET_TOLERANCE_MIN = 2;
 
 /** A median is null when it has no nights. */
@@ -12,7 +12,7 @@ export interface Scores {
   /** Detections before the labeled onset. */
   earlyCount: number;
   /** Detections within 60 minutes after the labeled onset. */
-  timelyCount: number;
+  inWindowCount: number;
   undetectedCount: number;
   /** Over every detection at or after the labeled onset. */
   medianDelayMin: number | null;
@@ -47,8 +47,8 @@ export function scoreResults(
   return {
     nightCount: results.length,
     earlyCount: delaysMin.length - asleepDelaysMin.length,
-    timelyCount: asleepDelaysMin.filter(
-      (delayMin) => delayMin <= MAX_TIMELY_DELAY_MIN,
+    inWindowCount: asleepDelaysMin.filter(
+      (delayMin) => delayMin <= DETECTION_WINDOW_MIN,
     ).length,
     undetectedCount: results.length - delaysMin.length,
     medianDelayMin: findMedian(asleepDelaysMin),

@@ -5,17 +5,17 @@ export function findChapterAt(
   chapters: Chapter[],
   positionSec: number,
 ): Chapter {
-  let low = 0;
-  let high = chapters.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (chapters[middle].startSec <= positionSec) {
-      low = middle;
+  let lowIndex = 0;
+  let highIndex = chapters.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    if (chapters[middleIndex].startSec <= positionSec) {
+      lowIndex = middleIndex;
     } else {
-      high = middle - 1;
+      highIndex = middleIndex - 1;
     }
   }
-  return chapters[low];
+  return chapters[lowIndex];
 }
 
 export function getChapterEndSec(chapter: Chapter): number {

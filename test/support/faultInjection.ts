@@ -64,11 +64,11 @@ async function runScenario<State>(
   faultIndex: number,
 ) {
   const platform = createTestPlatform();
-  let isArmed = false;
+  let isInjectionEnabled = false;
   let writeCount = 0;
   const crash = new Promise<void>((reportCrash) => {
     interceptWrites(platform, async () => {
-      const writeIndex = isArmed ? writeCount++ : -1;
+      const writeIndex = isInjectionEnabled ? writeCount++ : -1;
       if (mode === "error" && writeIndex === faultIndex) {
         throw new Error(`Injected failure at write ${faultIndex}`);
       }
@@ -81,7 +81,7 @@ async function runScenario<State>(
   const app = await launchApp(platform);
   const state = await scenario.prepareState(app);
   await flushPromises();
-  isArmed = true;
+  isInjectionEnabled = true;
   await Promise.race([
     scenario.runOperation(app, state).catch(() => undefined),
     crash,

@@ -43,7 +43,7 @@ export function createFakeServer(
     ...createEntitlementRoutes(context),
   ];
 
-  function answerRequest(request: FakeRequest): FakeResponse {
+  function handleRequest(request: FakeRequest): FakeResponse {
     requests.push(request);
     return overrides.get(request.endpoint) ?? routeRequest(routes, request);
   }
@@ -52,7 +52,7 @@ export function createFakeServer(
     ...sockets,
     baseUrl: "https://api.dozemark.test",
     httpAdapter: createFakeHttpAdapter(clock, (request) => ({
-      response: isReachable() ? answerRequest(request) : null,
+      response: isReachable() ? handleRequest(request) : null,
       latencyMs,
     })),
     requests,

@@ -4,7 +4,7 @@ import { parseMp3Header } from "./frameHeaders";
 import type { ByteSource } from "./StoredFileTokenizer";
 
 const ID3_HEADER_BYTES = 10;
-const MAX_FRAME_BYTES = 1441;
+const MAX_MP3_FRAME_BYTES = 1441;
 const SEARCH_WINDOW_BYTES = 16 * 1024;
 
 /** A Xing header follows the frame's side information, which has one of three sizes. */
@@ -73,7 +73,7 @@ export async function findFirstMp3Frame(
   }
   for (
     let offset = paddingBytes;
-    offset < paddingBytes + MAX_FRAME_BYTES;
+    offset < paddingBytes + MAX_MP3_FRAME_BYTES;
     offset++
   ) {
     if (hasConsecutiveFrames(bytes, offset, parseMp3Header)) {

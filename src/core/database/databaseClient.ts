@@ -3,11 +3,11 @@ import { createTaskQueue } from "../taskQueue";
 
 export interface DatabaseClient extends SqlExecutor {
   /**
-   * Commits when `work` resolves and rolls back when it rejects. `work` must use its
+   * Commits when `task` resolves and rolls back when it rejects. `task` must use its
    * `transaction` argument: a statement sent to the client waits for the transaction to end.
    */
   runTransaction<Result>(
-    work: (transaction: SqlExecutor) => Promise<Result>,
+    task: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result>;
 }
 
@@ -19,11 +19,11 @@ export function createDatabaseClient(connection: SqlExecutor): DatabaseClient {
     executeSql: (sql, parameters) =>
       enqueueTask(() => connection.executeSql(sql, parameters)),
 
-    runTransaction: (work) =>
+    runTransaction: (task) =>
       enqueueTask(async () => {
         await connection.executeSql("BEGIN");
         try {
-          const result = await work(connection);
+          const result = await task(connection);
           await connection.executeSql("COMMIT");
           return result;
         } catch (error) {

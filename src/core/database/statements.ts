@@ -27,8 +27,8 @@ export async function insertRows<Row extends ColumnValues<Row>>(
   const placeholders = `(${columns.map(() => "?").join(", ")})`;
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
 
-  for (let start = 0; start < rows.length; start += batchSize) {
-    const batch = rows.slice(start, start + batchSize);
+  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
+    const batch = rows.slice(startIndex, startIndex + batchSize);
     await executor.executeSql(
       `INSERT OR ${onConflict} INTO ${table} (${columnList})
        VALUES ${batch.map(() => placeholders).join(", ")}`,

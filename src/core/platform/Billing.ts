@@ -18,8 +18,8 @@ export interface Billing {
   /** At least one plan, in display order. */
   getPlans(): Promise<Plan[]>;
   /** Rejects with PurchaseError when the store does not complete the purchase. */
-  purchase(planId: PlanId): Promise<Entitlement>;
+  purchasePlan(planId: PlanId): Promise<Entitlement>;
   /** The result's `premium` is false when there is nothing to restore. */
-  restore(): Promise<Entitlement>;
+  restorePurchases(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
 }

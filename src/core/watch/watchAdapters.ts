@@ -54,28 +54,28 @@ export function createWatchAdapters(
     }
   }
 
-  function launchApp(): void {
+  function launchWatchApp(): void {
     transport
       .launchWatchApp()
       .catch(() => events.emitEvent("failed", "launchRefused"));
   }
 
   /** Launches once per start of playback or reconnect, because a launch can light the watch's screen. */
-  function launchAppIfNeeded(): void {
+  function launchWatchAppIfNeeded(): void {
     const isNightPlaying = shouldMeasure && display?.playback?.isPlaying;
     if (!isNightPlaying || state.linkStatus !== "connected") {
       state.reportsExpectedSinceMs = null;
     } else if (state.reportsExpectedSinceMs === null) {
       state.reportsExpectedSinceMs = clock.getTimeMs();
       if (!isWatchMeasuring(state, clock.getTimeMs())) {
-        launchApp();
+        launchWatchApp();
       }
     }
   }
 
   function updateState(changes?: Partial<ConnectionState>): void {
     Object.assign(state, changes);
-    launchAppIfNeeded();
+    launchWatchAppIfNeeded();
     const previousStatus = status;
     status = deriveWatchStatus(state, clock.getTimeMs());
     if (status === previousStatus) {
@@ -83,7 +83,7 @@ export function createWatchAdapters(
     }
     if (status === "unreachable" && state.linkStatus === "connected") {
       // The reports timed out: the launch was lost, or the system ended the watch app.
-      launchApp();
+      launchWatchApp();
     }
     events.emitEvent("statusChanged", status);
   }

@@ -24,7 +24,7 @@ import { mockWatchModule } from "../../support/watch/mockWatchModule";
 import {
   createFaultyLink,
   createSimulatedWatch,
-  deliverAtOnce,
+  deliverImmediately,
   type LinkModel,
 } from "../../support/watch/simulatedWatch";
 
@@ -64,8 +64,8 @@ async function launchAppWithAdapters(deviceState?: DeviceState) {
   return { ...runtime, platform };
 }
 
-async function startNight(recording: Recording, link: LinkModel) {
-  const watch = createSimulatedWatch(recording, START_TIME_MS, link);
+async function startNight(recording: Recording, linkModel: LinkModel) {
+  const watch = createSimulatedWatch(recording, START_TIME_MS, linkModel);
   const app = await launchAppWithAdapters();
   const { book } = await addBook(app);
   await setPremium(app, true);
@@ -93,8 +93,8 @@ async function runUntilOnset(
   return null;
 }
 
-async function findOnsetSec(recording: Recording, link: LinkModel) {
-  const { app, watch } = await startNight(recording, link);
+async function findOnsetSec(recording: Recording, linkModel: LinkModel) {
+  const { app, watch } = await startNight(recording, linkModel);
   const endSec = recording.heartRate.at(-1)?.elapsedSec ?? 0;
   return runUntilOnset(app, watch, endSec + MAX_DELIVERY_DELAY_SEC);
 }
@@ -118,10 +118,10 @@ test.each(
 );
 
 test("a 25-minute outage across the onset gives the clean onset", async () => {
-  const link: LinkModel = (elapsedSec) =>
+  const linkModel: LinkModel = (elapsedSec) =>
     elapsedSec > 600 && elapsedSec < 2100 ? [] : [0];
 
-  expect(await findOnsetSec(SCRIPTED_NIGHT, link)).toBe(
+  expect(await findOnsetSec(SCRIPTED_NIGHT, linkModel)).toBe(
     replayRecording(SCRIPTED_NIGHT).onsetSec,
   );
 });
@@ -133,7 +133,7 @@ describe("after the phone's process restarts during a night", () => {
       { durationMin: 30, bpm: 60 },
     ]);
     const recording = { nightId: "step", heartRate, motion: [] };
-    const { app, watch } = await startNight(recording, deliverAtOnce);
+    const { app, watch } = await startNight(recording, deliverImmediately);
     await runUntilOnset(app, watch, 12 * 60);
     mockWatchModule.sendMessage.mockClear();
     return {

@@ -3,7 +3,7 @@ import { scoreResults } from "../../../scripts/sleep/scoreResults";
 test("scores each detection against its labeled onset", () => {
   const results = [
     { nightId: "early", detectedAtSec: 599, onsetSec: 0 },
-    { nightId: "timely", detectedAtSec: 4200, onsetSec: 720 },
+    { nightId: "inWindow", detectedAtSec: 4200, onsetSec: 720 },
     { nightId: "late", detectedAtSec: 4320, onsetSec: 780 },
     { nightId: "undetected", detectedAtSec: null, onsetSec: null },
   ];
@@ -11,7 +11,7 @@ test("scores each detection against its labeled onset", () => {
   expect(scoreResults(results, labels)).toEqual({
     nightCount: 4,
     earlyCount: 1,
-    timelyCount: 1,
+    inWindowCount: 1,
     undetectedCount: 1,
     medianDelayMin: 61,
     medianOnsetErrorMin: 3,

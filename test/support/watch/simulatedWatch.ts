@@ -10,7 +10,7 @@ const EPOCH_DURATION_SEC = 30;
 /** Returns the delay of each copy of a message that arrives. No copy means that it is lost. */
 export type LinkModel = (elapsedSec: number) => number[];
 
-export const deliverAtOnce: LinkModel = () => [0];
+export const deliverImmediately: LinkModel = () => [0];
 
 /** Loses a third of the messages, duplicates a third, and delays each copy by up to 40 s. */
 export function createFaultyLink(seed: number): LinkModel {
@@ -40,7 +40,7 @@ export function createSimulatedWatch(
     deliveries.sort((left, right) => left.dueSec - right.dueSec);
   }
 
-  function takeSamples<Row extends { elapsedSec: number }>(
+  function selectSamples<Row extends { elapsedSec: number }>(
     rows: Row[],
     endSec: number,
   ) {
@@ -58,8 +58,8 @@ export function createSimulatedWatch(
   function sendReport() {
     batches = batches.concat({
       number: currentSec / REPORT_INTERVAL_SEC + 1,
-      heartRate: takeSamples(recording.heartRate, currentSec),
-      motion: takeSamples(recording.motion, currentSec - EPOCH_DURATION_SEC),
+      heartRate: selectSamples(recording.heartRate, currentSec),
+      motion: selectSamples(recording.motion, currentSec - EPOCH_DURATION_SEC),
     });
     const report = { type: "report", sensorStatus: "measuring", batches };
     transmitMessage(() => emitWatchMessage(report));

@@ -7,7 +7,7 @@ import {
   nightBlockerAtom,
 } from "../../sleep/atoms/nightAtoms";
 
-/** The key of the line under "Start night": what stands in the way of auto-pause, or else the night's state. */
+/** The key of the line under "Start night": what blocks auto-pause, or else the night's state. */
 export const nightHintAtom = atom((get) => {
   const nightState = get(activeNightAtom)?.state;
   const blocker = nightState ? null : get(nightBlockerAtom);

@@ -1,6 +1,6 @@
 import type { ImportProgress } from "./fileStaging";
 
-/** What went wrong in the last batch. Only after "filesRejected" may books have been added. */
+/** The failure of the last batch. Only after "filesRejected" may books have been added. */
 export type ImportReport =
   | { status: "filesRejected"; fileNames: string[] }
   | { status: "diskFull"; requiredBytes: number }

@@ -22,7 +22,7 @@ function listAudibleMarkers({
 }: BookFile): ChapterMarker[] {
   return markers
     .filter(({ startSec }) => startSec >= 0 && startSec < durationSec)
-    .sort((first, second) => first.startSec - second.startSec)
+    .sort((left, right) => left.startSec - right.startSec)
     .filter(
       ({ startSec }, index, sortedMarkers) =>
         startSec !== sortedMarkers.at(index + 1)?.startSec,

@@ -42,12 +42,12 @@ export function getGroupKey(file: StagedFile): string {
 }
 
 export function compareFileNames(
-  first: { name: string },
-  second: { name: string },
+  left: { name: string },
+  right: { name: string },
 ): number {
   return NATURAL_ORDER.compare(
-    removeExtension(first.name),
-    removeExtension(second.name),
+    removeExtension(left.name),
+    removeExtension(right.name),
   );
 }
 
@@ -69,11 +69,10 @@ export function sortBookFiles(files: StagedFile[]): StagedFile[] {
   const getTrackNumber = ({ trackNumber }: StagedFile): number =>
     ignoresTracks ? 0 : (trackNumber ?? Number.MAX_SAFE_INTEGER);
   return filesByName.sort(
-    (first, second) =>
-      parseAlbum(first.album).partNumber -
-        parseAlbum(second.album).partNumber ||
-      (first.discNumber ?? 1) - (second.discNumber ?? 1) ||
-      getTrackNumber(first) - getTrackNumber(second) ||
-      compareFileNames(first, second),
+    (left, right) =>
+      parseAlbum(left.album).partNumber - parseAlbum(right.album).partNumber ||
+      (left.discNumber ?? 1) - (right.discNumber ?? 1) ||
+      getTrackNumber(left) - getTrackNumber(right) ||
+      compareFileNames(left, right),
   );
 }

@@ -20,7 +20,7 @@ import type { LogEntry } from "../../../models/LogEntry";
 import { spacing } from "../../../theme/spacing";
 import { LogEntryRow } from "../components/LogEntryRow";
 import {
-  eraseLog,
+  clearLog,
   LOG_QUERY_KEY,
   setDiagnosticsEnabled,
   shareLog,
@@ -96,7 +96,7 @@ function LogControls({ entries }: { entries: LogEntry[] }): ReactElement {
           <ActionRow
             icon="eraser"
             title={t("diagnostics.erase")}
-            onPress={() => runAction(eraseLog(context))}
+            onPress={() => runAction(clearLog(context))}
           />
         )}
       </RowGroup>

@@ -9,7 +9,7 @@ import type { LogEntry } from "../../../models/LogEntry";
 
 export const LOG_QUERY_KEY = ["logEntries"];
 
-export async function eraseLog({
+export async function clearLog({
   database,
   queryClient,
 }: ServiceContext): Promise<void> {
@@ -17,14 +17,14 @@ export async function eraseLog({
   await queryClient.invalidateQueries({ queryKey: LOG_QUERY_KEY });
 }
 
-/** Opting out stops the logger before it erases the log, so that no entry slips in between. */
+/** Opting out stops the logger before it clears the log, so that no entry is written in between. */
 export async function setDiagnosticsEnabled(
   context: ServiceContext,
   isEnabled: boolean,
 ): Promise<void> {
   await updateSettings(context, { diagnostics: isEnabled });
   if (!isEnabled) {
-    await eraseLog(context);
+    await clearLog(context);
   }
 }
 

@@ -6,14 +6,14 @@ interface StorageUsage {
   freeBytes: number;
 }
 
-async function measureDirectory(
+async function measureDirectoryBytes(
   fileSystem: FileSystem,
   path: string,
 ): Promise<number> {
   let totalBytes = 0;
   for (const entry of await fileSystem.listDirectory(path)) {
     totalBytes += entry.isDirectory
-      ? await measureDirectory(fileSystem, `${path}/${entry.name}`)
+      ? await measureDirectoryBytes(fileSystem, `${path}/${entry.name}`)
       : entry.sizeBytes;
   }
   return totalBytes;
@@ -24,7 +24,7 @@ export async function measureStorage(
   fileSystem: FileSystem,
 ): Promise<StorageUsage> {
   return {
-    usedBytes: await measureDirectory(fileSystem, BOOKS_DIRECTORY),
+    usedBytes: await measureDirectoryBytes(fileSystem, BOOKS_DIRECTORY),
     freeBytes: await fileSystem.getFreeBytes(),
   };
 }

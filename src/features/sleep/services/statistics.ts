@@ -1,10 +1,10 @@
 /** `values` must not be empty. */
-export function calculateMean(values: readonly number[]): number {
+export function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** `values` must not be empty. */
-export function calculateMedian(values: readonly number[]): number {
+export function computeMedian(values: readonly number[]): number {
   const sortedValues = [...values].sort((left, right) => left - right);
   const middleIndex = (sortedValues.length - 1) / 2;
   return (
@@ -17,5 +17,5 @@ export function calculateMedian(values: readonly number[]): number {
 /** The median of the values that are not null, or null if there are none. */
 export function findMedian(values: (number | null)[]): number | null {
   const knownValues = values.filter((value) => value !== null);
-  return knownValues.length > 0 ? calculateMedian(knownValues) : null;
+  return knownValues.length > 0 ? computeMedian(knownValues) : null;
 }

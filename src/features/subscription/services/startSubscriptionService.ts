@@ -49,10 +49,10 @@ export async function startSubscriptionService(
     refreshEntitlement,
     getPlans: () => billing.getPlans(),
     async purchasePlan(planId) {
-      await completeTransaction(billing.purchase(planId));
+      await completeTransaction(billing.purchasePlan(planId));
     },
     async restorePurchases() {
-      const { premium } = await completeTransaction(billing.restore());
+      const { premium } = await completeTransaction(billing.restorePurchases());
       return premium;
     },
   };

@@ -6,7 +6,7 @@ import type {
   PlayerService,
   StopReason,
 } from "../../player/services/PlayerService";
-import { recordPosition } from "../../player/services/position/positionHistory";
+import { addHistoryEntry } from "../../player/services/position/positionHistory";
 import { isTemporaryStop } from "../../player/services/stopReasons";
 import { timerServiceAtom } from "../atoms/timerAtoms";
 import { startTimerCountdown } from "./timerCountdown";
@@ -46,7 +46,7 @@ export function startTimerService(
 
   function beginTimer(selection: TimerSelection, isAutomatic: boolean): void {
     setTimer(selection, isAutomatic);
-    recordPosition(context, player, "timerStart");
+    addHistoryEntry(context, player, "timerStart");
   }
 
   function startAutoTimerIfDue(): void {
@@ -68,7 +68,7 @@ export function startTimerService(
   });
   player.addListener("stopped", ({ reason }) => {
     if (reason === "timer") {
-      recordPosition(context, player, "timerStop");
+      addHistoryEntry(context, player, "timerStop");
     }
     // An expired timer outlasts a temporary stop, so that it still stops the resumed playback.
     if (

@@ -53,7 +53,7 @@ export function startTimerCountdown(
     store.set(sleepTimerAtom, timer);
   }
 
-  function getInitialMs(selection: TimerSelection): number {
+  function getInitialDurationMs(selection: TimerSelection): number {
     return selection.mode === "minutes"
       ? selection.minutes * MS_PER_MINUTE
       : getChapterRemainingSec(player) * MS_PER_SECOND;
@@ -62,7 +62,7 @@ export function startTimerCountdown(
   function setTimer(
     selection: TimerSelection,
     isAutomatic: boolean,
-    remainingMs = getInitialMs(selection),
+    remainingMs = getInitialDurationMs(selection),
   ): void {
     const { isPlaying } = player.getPlaybackState();
     replaceTimer({

@@ -60,8 +60,8 @@ function runDuringCommit(
   action: () => unknown,
 ) {
   const { runTransaction } = database;
-  jest.spyOn(database, "runTransaction").mockImplementationOnce((work) => {
-    const commit = runTransaction(work);
+  jest.spyOn(database, "runTransaction").mockImplementationOnce((task) => {
+    const commit = runTransaction(task);
     action();
     return commit;
   });

@@ -9,7 +9,7 @@ function countBooks(...files: Partial<BookFile>[]) {
   return new Set(files.map(buildBookFile).map(getGroupKey)).size;
 }
 
-function sortNames(...files: Partial<BookFile>[]) {
+function listSortedNames(...files: Partial<BookFile>[]) {
   return sortBookFiles(files.map(buildBookFile)).map(({ name }) => name);
 }
 
@@ -48,7 +48,7 @@ describe("grouping", () => {
 describe("order", () => {
   it("sorts by the album's part before the track", () => {
     expect(
-      sortNames(
+      listSortedNames(
         { name: "a", album: "Emma, Part 2", trackNumber: 1 },
         { name: "b", album: "Emma, Part 1", trackNumber: 2 },
       ),
@@ -57,7 +57,7 @@ describe("order", () => {
 
   it("sorts by disc before track", () => {
     expect(
-      sortNames(
+      listSortedNames(
         { name: "a", discNumber: 2, trackNumber: 1 },
         { name: "b", discNumber: 1, trackNumber: 2 },
       ),
@@ -66,13 +66,16 @@ describe("order", () => {
 
   it("sorts by track before file name", () => {
     expect(
-      sortNames({ name: "a", trackNumber: 2 }, { name: "b", trackNumber: 1 }),
+      listSortedNames(
+        { name: "a", trackNumber: 2 },
+        { name: "b", trackNumber: 1 },
+      ),
     ).toEqual(["b", "a"]);
   });
 
   it("does not interleave discs that have track numbers but no disc number", () => {
     expect(
-      sortNames(
+      listSortedNames(
         { name: "CD2 01", trackNumber: 1 },
         { name: "CD2 02", trackNumber: 2 },
         { name: "CD1 01", trackNumber: 1 },
@@ -83,7 +86,7 @@ describe("order", () => {
 
   it("sorts file names in natural order", () => {
     expect(
-      sortNames({ name: "10.mp3" }, { name: "2.mp3" }, { name: "1.mp3" }),
+      listSortedNames({ name: "10.mp3" }, { name: "2.mp3" }, { name: "1.mp3" }),
     ).toEqual(["1.mp3", "2.mp3", "10.mp3"]);
   });
 });

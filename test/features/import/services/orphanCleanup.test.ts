@@ -42,7 +42,7 @@ it("deletes nothing when the book ids cannot be read", async () => {
   expect(app.platform.fileSystem.listAllPaths()).toEqual(expectedPaths);
 });
 
-it("leaves alone an import that starts before the first tick", async () => {
+it("keeps the files of an import that starts before the first tick", async () => {
   const app = await relaunchAfterInterruptedImport();
   const finishImport = await startBlockedImport(app, FILES);
 
@@ -53,7 +53,7 @@ it("leaves alone an import that starts before the first tick", async () => {
   expectConsistentStorage(app);
 });
 
-it("leaves alone a download that starts before the first tick", async () => {
+it("keeps the files of a download that starts before the first tick", async () => {
   const app = await launchDownloadingApp({ stallingIndexes: [1] });
   const expectedPaths = app.platform.fileSystem.listAllPaths();
 

@@ -237,7 +237,7 @@ describe("the same file twice", () => {
     expectConsistentStorage(app);
   });
 
-  it("is told from another file of the same size, duration and tags", async () => {
+  it("is distinguished from another file of the same size, duration and tags", async () => {
     const otherFile = selectFixture("untagged.wav", "2.wav");
     otherFile.content.subarray(1000).reverse();
 

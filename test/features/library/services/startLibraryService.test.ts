@@ -56,7 +56,7 @@ describe("deleteBook", () => {
     expect(fileSystem.listAllPaths()).toEqual([]);
   });
 
-  it("lets another book play on", async () => {
+  it("does not stop another book", async () => {
     const app = await launchPlayingApp();
     const { book } = await addBook(app);
 
@@ -118,7 +118,7 @@ describe("setBookFinished", () => {
     ]);
   });
 
-  it("starts over a book that was heard to its end", async () => {
+  it("resets a book that was played to its end", async () => {
     const app = await launchPlayingApp({ chapterDurationsSec: [5] });
     await advanceSeconds(app, 6);
 

@@ -5,7 +5,7 @@ import {
 } from "../../../../src/features/sleep/services/nightSchedule";
 
 /** A device whose offset becomes `laterOffsetMin` at `changeTime`. */
-function createZone(
+function createZonedClock(
   offsetMin,
   changeTime = "2100-01-01",
   laterOffsetMin = offsetMin,
@@ -28,7 +28,9 @@ test.each([
 ])(
   "a session at %s (offset %d) is the %s of %s",
   (time, utcOffsetMin, kind, nightDate) => {
-    expect(getNightPeriod(createZone(utcOffsetMin), Date.parse(time))).toEqual({
+    expect(
+      getNightPeriod(createZonedClock(utcOffsetMin), Date.parse(time)),
+    ).toEqual({
       kind,
       nightDate,
       utcOffsetMin,
@@ -40,21 +42,21 @@ describe.each([
   [
     "the start of daylight saving",
     "2027-03-27T23:00+01:00",
-    createZone(60, "2027-03-28T01:00Z", 120),
+    createZonedClock(60, "2027-03-28T01:00Z", 120),
     "2027-03-28",
     "+02:00",
   ],
   [
     "the end of daylight saving",
     "2027-10-30T23:00+02:00",
-    createZone(120, "2027-10-31T01:00Z", 60),
+    createZonedClock(120, "2027-10-31T01:00Z", 60),
     "2027-10-31",
     "+01:00",
   ],
   [
     "a flight west",
     "2027-01-07T23:00+00:00",
-    createZone(0, "2027-01-08T05:00Z", -300),
+    createZonedClock(0, "2027-01-08T05:00Z", -300),
     "2027-01-08",
     "-05:00",
   ],
@@ -87,7 +89,7 @@ describe.each([
 });
 
 test("the reminder of a nap is on the same evening", () => {
-  const zone = createZone(0);
+  const zone = createZonedClock(0);
   const period = getNightPeriod(zone, Date.parse("2027-01-08T14:00Z"));
   expect(getReminderTimeMs(zone, period)).toBe(Date.parse("2027-01-08T20:00Z"));
 });

@@ -4,7 +4,7 @@ import { i18n } from "../../../../core/i18n";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import { formatDuration } from "../../../../core/time/formatting";
 import type { PlayerService } from "../PlayerService";
-import { recordPosition } from "./positionHistory";
+import { addHistoryEntry } from "./positionHistory";
 import { findUndoPositionSec } from "./undoPosition";
 
 /** Call before a seek. If it is longer than a skip, its origin enters the history and a toast offers Undo. */
@@ -31,7 +31,7 @@ export function offerJumpUndo(
     }
   };
 
-  recordPosition(context, player, "jumpOrigin");
+  addHistoryEntry(context, player, "jumpOrigin");
   showToast(context, {
     message: i18n.t(
       targetSec > originSec ? "player:jumpedForward" : "player:jumpedBack",

@@ -12,7 +12,7 @@ import type { PlayerService } from "../PlayerService";
 const SESSION_GAP_MS = 5 * MS_PER_MINUTE;
 
 /** Adds the player's current position to the loaded book's history. */
-export function recordPosition(
+export function addHistoryEntry(
   { database, logger, platform, queryClient }: ServiceContext,
   player: PlayerService,
   kind: PositionHistoryKind,
@@ -57,7 +57,7 @@ export function startSessionRecording(
       lastStop.bookId === player.getLoadedBook()?.book.id &&
       clock.getTimeMs() - lastStop.atMs < SESSION_GAP_MS;
     if (!continuesSession) {
-      recordPosition(context, player, "sessionStart");
+      addHistoryEntry(context, player, "sessionStart");
     }
   });
 }

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { calculateMedian } from "../statistics";
+import { computeMedian } from "../statistics";
 import type { SampleSeries } from "./sampleSeries";
 import { isSignalWeak } from "./signalStrength";
 
@@ -34,7 +34,7 @@ export function createBaseline(
       if (!isSignalWeak(heartRate, startMs, endMs)) {
         return {
           endMs,
-          medianBpm: calculateMedian(heartRate.listValues(startMs, endMs)),
+          medianBpm: computeMedian(heartRate.listValues(startMs, endMs)),
         };
       }
     }

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { calculateMean } from "../statistics";
+import { computeMean } from "../statistics";
 import { type Epoch, hasMovement, isMinuteEnd } from "./epoch";
 
 const WINDOW_MINUTE_COUNT = 10;
@@ -14,7 +14,7 @@ function listMinuteMeans({ heartRate, endMs }: Epoch): number[] {
     return heartRate.listValues(minuteEndMs - MS_PER_MINUTE, minuteEndMs);
   })
     .filter((values) => values.length > 0)
-    .map(calculateMean);
+    .map(computeMean);
 }
 
 /** Returns the start of the last 10 minutes if each of their means is at most 0.9 × the baseline. */

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { calculateMean, calculateMedian } from "../statistics";
+import { computeMean, computeMedian } from "../statistics";
 import {
   type Epoch,
   EPOCH_DURATION_MS,
@@ -70,7 +70,7 @@ function isSparse(epoch: Epoch): boolean {
 function hasSurge(epoch: Epoch): boolean {
   const limitBpm =
     getThresholds(epoch).surgeRatio *
-    calculateMedian(listTrailingBpm(epoch, MEDIAN_WINDOW_MS));
+    computeMedian(listTrailingBpm(epoch, MEDIAN_WINDOW_MS));
   return listTrailingBpm(epoch, EPOCH_DURATION_MS).some(
     (bpm) => bpm > limitBpm,
   );
@@ -84,7 +84,7 @@ export function advanceStabilityState(
   const minuteBpm = isMinuteEnd(epoch)
     ? listTrailingBpm(epoch, MS_PER_MINUTE)
     : [];
-  const newMeansBpm = minuteBpm.length > 0 ? [calculateMean(minuteBpm)] : [];
+  const newMeansBpm = minuteBpm.length > 0 ? [computeMean(minuteBpm)] : [];
   const lowestMeanBpm = Math.min(state.lowestMeanBpm, ...newMeansBpm);
   const highestMeanBpm = Math.max(state.highestMeanBpm, ...newMeansBpm);
 

@@ -31,9 +31,9 @@ export interface NightStore {
   /** Adds `write` to the next commit, unless it is already buffered. */
   bufferWrite(write: NightWrite): void;
   flushWrites(): void;
-  /** Runs `work` after the buffered writes, in the same transaction. `work` is not retried. */
+  /** Runs `task` after the buffered writes, in the same transaction. `task` is not retried. */
   runTransaction<Result>(
-    work: (transaction: SqlExecutor) => Promise<Result>,
+    task: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result>;
 }
 
@@ -50,7 +50,7 @@ export function createNightStore(context: ServiceContext): NightStore {
   }
 
   async function runTransaction<Result>(
-    work: (transaction: SqlExecutor) => Promise<Result>,
+    task: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {
     let writes: NightWrite[] = [];
     try {
@@ -60,7 +60,7 @@ export function createNightStore(context: ServiceContext): NightStore {
         for (const write of writes) {
           await write(transaction);
         }
-        return work(transaction);
+        return task(transaction);
       });
     } catch (error) {
       bufferedWrites = new Set([...writes, ...bufferedWrites]);

@@ -96,14 +96,14 @@ export function createSegmentRecorder(
     return true;
   }
 
-  function followPlayer(): void {
+  function recordPlayerPosition(): void {
     const position = findRecordedPosition();
     if (position && !extendSegment(position, clock.getTimeMs())) {
       beginSegment();
     }
   }
 
-  player.addListener("positionChanged", followPlayer);
+  player.addListener("positionChanged", recordPlayerPosition);
   player.addListener("seeked", beginSegment);
   player.addListener("speedChanged", beginSegment);
 
@@ -118,7 +118,7 @@ export function createSegmentRecorder(
       beginSegment();
     },
     stopRecording() {
-      followPlayer();
+      recordPlayerPosition();
       isRecording = false;
     },
     remapPositions({ bookId, mapPosition }) {

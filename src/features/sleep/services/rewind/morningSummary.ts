@@ -22,7 +22,7 @@ export function startMorningSummary({ platform, store }: ServiceContext): void {
 
   publishDueSummary();
   platform.appLifecycle.addListener("enteredForeground", () => {
-    // A listener who unlocks the phone during the night is not greeted.
+    // The summary stays closed when the listener unlocks the phone during an active night.
     if (store.get(latestNightAtom)?.state === "ended") {
       publishDueSummary();
     }

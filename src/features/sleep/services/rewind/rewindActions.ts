@@ -15,7 +15,7 @@ import { formatTimestamp } from "../../../../core/time/timestamps";
 import type { BookWithChapters } from "../../../../models/Book";
 import type { Night } from "../../../../models/Night";
 import type { PlayerService } from "../../../player/services/PlayerService";
-import { recordPosition } from "../../../player/services/position/positionHistory";
+import { addHistoryEntry } from "../../../player/services/position/positionHistory";
 import { findUndoPositionSec } from "../../../player/services/position/undoPosition";
 import type { BookPosition } from "../listeningSegments";
 import type { NightService } from "../NightService";
@@ -69,7 +69,7 @@ export function createRewindActions(
   }
 
   /** The progress and the offer share a transaction, and the player moves only after its commit. */
-  async function moveBook(
+  async function commitPosition(
     night: Night,
     { bookId, positionSec }: BookPosition,
     changes: NightChanges,
@@ -100,7 +100,7 @@ export function createRewindActions(
       originSec,
     );
     if (positionSec !== null) {
-      await moveBook(
+      await commitPosition(
         night,
         { bookId: loadedBook.book.id, positionSec },
         { rewindOfferState: "undone" },
@@ -120,7 +120,7 @@ export function createRewindActions(
     }
     let originSec = player.getPositionSec();
     if (Math.abs(originSec - target.positionSec) > REPEAT_DISTANCE_SEC) {
-      recordPosition(context, player, "jumpOrigin");
+      addHistoryEntry(context, player, "jumpOrigin");
     } else if (
       night.rewindOfferState === "applied" &&
       isOnsetBook(night, target.bookId)
@@ -128,7 +128,7 @@ export function createRewindActions(
       originSec = night.rewindPrevPositionSec ?? originSec;
     }
 
-    await moveBook(night, target, {
+    await commitPosition(night, target, {
       rewindOfferState: "applied",
       rewindPrevPositionSec: originSec,
     });

@@ -172,7 +172,7 @@ describe("signal strength", () => {
     },
   );
 
-  test("one sample a minute is not weak in a young session", () => {
+  test("one sample a minute is not weak in the first minutes of a session", () => {
     expect(loadDetector(sparseFeed).isSignalWeak(5 * MS_PER_MINUTE)).toBe(
       false,
     );

@@ -10,7 +10,7 @@ import {
 } from "./detectorReplay";
 
 /** A drop of 6%, too small for the baseline rule. The first run without a reset starts at minute 2.5. */
-function buildSettlingFeed(options?) {
+function buildSmallDropFeed(options?) {
   return buildPhases(
     [
       [2, 70],
@@ -21,13 +21,13 @@ function buildSettlingFeed(options?) {
 }
 
 function loadSurge(minute, bpm) {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   detector.addHeartRate(minute * MS_PER_MINUTE + 1000, bpm);
   return detector;
 }
 
 test("fires after 14 minutes without a reset", () => {
-  expect(findDetection(loadDetector(buildSettlingFeed()))).toEqual({
+  expect(findDetection(loadDetector(buildSmallDropFeed()))).toEqual({
     rule: "stability",
     onsetMin: 2.5,
     detectedAtMin: 16.5,
@@ -35,13 +35,13 @@ test("fires after 14 minutes without a reset", () => {
 });
 
 test("fires after 10 minutes when motion is available", () => {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   addMotion(detector);
   expect(findDetection(detector).detectedAtMin).toBe(12.5);
 });
 
 test("needs 14 minutes again once motion samples stop", () => {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   detector.addMotion(0, 0);
   expect(findDetection(detector).detectedAtMin).toBe(16.5);
 });
@@ -77,13 +77,13 @@ test("a run under 3 minutes is not the onset", () => {
 });
 
 test("movement restarts the window", () => {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   addMotion(detector, [10]);
   expect(findDetection(detector).detectedAtMin).toBe(20.5);
 });
 
 test("a command restarts the window and discards an earlier onset", () => {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   detector.detectSleep(10 * MS_PER_MINUTE);
   detector.addCommand(10 * MS_PER_MINUTE);
   expect(findDetection(detector)).toMatchObject({
@@ -93,13 +93,13 @@ test("a command restarts the window and discards an earlier onset", () => {
 });
 
 test("a gap in the signal restarts the window", () => {
-  const detector = loadDetector(removeMinutes(buildSettlingFeed(), 10, 14));
+  const detector = loadDetector(removeMinutes(buildSmallDropFeed(), 10, 14));
   expect(findDetection(detector).detectedAtMin).toBe(28.5);
 });
 
 test("makes no decision with fewer than one sample per 15 s", () => {
   expect(
-    findDetection(loadDetector(buildSettlingFeed({ intervalSec: 20 }))),
+    findDetection(loadDetector(buildSmallDropFeed({ intervalSec: 20 }))),
   ).toBeNull();
 });
 
@@ -112,7 +112,7 @@ test.each([1, 5, 10, 15, 60])(
 );
 
 test("a constant feed is not sleep in a resumed session either", () => {
-  const detector = loadDetector(buildSettlingFeed());
+  const detector = loadDetector(buildSmallDropFeed());
   detector.startSession(80 * MS_PER_MINUTE);
   addFeed(detector, buildPhases([[60, 70]]), 80);
   expect(findDetection(detector)).toBeNull();

@@ -7,9 +7,9 @@ import { advanceMinutes, performAction } from "../../../../support/testApp";
 /** Makes each transaction fail after its statements have run, as a full disk does. */
 function failCommits({ context: { database } }) {
   const { runTransaction } = database;
-  return jest.spyOn(database, "runTransaction").mockImplementation((work) =>
+  return jest.spyOn(database, "runTransaction").mockImplementation((task) =>
     runTransaction(async (transaction) => {
-      await work(transaction);
+      await task(transaction);
       throw new Error("SQLITE_FULL");
     }),
   );
@@ -31,9 +31,9 @@ test("a failing database does not prevent the auto-pause", async () => {
 
 test("writes that failed are stored once the database works again", async () => {
   const app = await launchNightApp();
-  const failure = failCommits(app);
+  const commitSpy = failCommits(app);
   await advanceMinutes(app, 21);
-  failure.mockRestore();
+  commitSpy.mockRestore();
   await advanceMinutes(app, 1);
 
   const { night, pauses, heartRateMeans } = await readLatestNightDetail(app);
