@@ -35,7 +35,7 @@ async def run_server(dev_settings: DevSettings, media_directory: Path) -> None:
         else:
             mock_transport = httpx.MockTransport(handle_provider_request)
             async with open_services(settings, mock_transport) as services:
-                await services.catalog_sync.sync_now(force_full=True)
+                await services.catalog_sync.run_sync(force_full=True)
             await serve_app(create_dev_app(settings, mock_transport, sink), dev_settings)
 
 
@@ -43,7 +43,7 @@ async def sync_live_catalog(settings: Settings) -> None:
     update = {"sync_request_interval_sec": DEFAULT_SYNC_REQUEST_INTERVAL_SEC}
     async with open_services(settings.model_copy(update=update)) as services:
         try:
-            await services.catalog_sync.sync_if_due()
+            await services.catalog_sync.run_sync_if_due()
         except ProviderError as error:
             print(f"The catalog sync stopped and resumes at the next start: {error}", flush=True)
 

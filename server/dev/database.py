@@ -24,14 +24,14 @@ def create_alembic_config(database_url: str) -> Config:
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and apply the migrations."""
     try:
-        _connect(database_url).close()
+        _open_connection(database_url).close()
     except psycopg.OperationalError:
         # Another process may create it first.
         with suppress(errors.DuplicateDatabase, errors.UniqueViolation):
             _execute_on_server(
                 database_url, sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             )
-        _connect(database_url).close()
+        _open_connection(database_url).close()
     command.upgrade(create_alembic_config(database_url), "head")
 
 
@@ -54,7 +54,7 @@ def drop_database(database_url: str) -> None:
 def _execute_on_server(database_url: str, template: sql.SQL) -> None:
     """Run `template` with the database's name, connected to the `postgres` database."""
     name = sql.Identifier(make_url(database_url).database or "")
-    with _connect(_replace_database_name(database_url, "postgres")) as connection:
+    with _open_connection(_replace_database_name(database_url, "postgres")) as connection:
         connection.execute(template.format(name))
 
 
@@ -63,5 +63,5 @@ def _replace_database_name(database_url: str, name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
-def _connect(database_url: str) -> psycopg.Connection:
+def _open_connection(database_url: str) -> psycopg.Connection:
     return psycopg.connect(database_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC)

@@ -57,7 +57,7 @@ async def run_catalog_server(page_paths: list[Path]) -> AsyncIterator[CatalogSer
         settings = build_local_settings(database_url, Path(media_directory))
         with _run_api_process(settings) as (origin, process):
             async with open_services(settings, _create_transport(records)) as services:
-                await services.catalog_sync.sync_now()
+                await services.catalog_sync.run_sync()
                 # Garbage collection over the parsed pages would distort later timings.
                 records.clear()
                 session = await services.accounts.create_session("listener@example.com")

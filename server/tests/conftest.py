@@ -96,26 +96,26 @@ async def services(settings, transport):
 async def start_app(settings, transport):
     async with AsyncExitStack() as stack:
 
-        async def start(**overrides):
+        async def enter_lifespan(**overrides):
             app = create_app(settings.model_copy(update=overrides), transport)
             await stack.enter_async_context(app.router.lifespan_context(app))
             return app
 
-        yield start
+        yield enter_lifespan
 
 
 @pytest.fixture
 def create_client(start_app):
     """Create a client for a new app, with `overrides` applied to its settings."""
 
-    async def create(client_host="192.0.2.1", token=None, **overrides):
+    async def build_client(client_host="192.0.2.1", token=None, **overrides):
         return httpx.AsyncClient(
             transport=httpx.ASGITransport(await start_app(**overrides), client=(client_host, 1)),
             base_url="https://api.example.com",
             headers=build_auth_header(token) if token else None,
         )
 
-    return create
+    return build_client
 
 
 @pytest.fixture
@@ -142,10 +142,10 @@ async def anonymous_client(create_client):
 def sync_records(services, librivox, archive):
     """Load records through a full sync, then clear the providers' request logs."""
 
-    async def sync(*records):
+    async def load_records(*records):
         librivox.records = records
-        await services.catalog_sync.sync_now(force_full=True)
+        await services.catalog_sync.run_sync(force_full=True)
         librivox.requests.clear()
         archive.requests.clear()
 
-    return sync
+    return load_records

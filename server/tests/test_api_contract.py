@@ -20,7 +20,7 @@ async def test_generated_requests_get_documented_responses(
     start_app, services, token, librivox, archive, selection
 ):
     librivox.handler = archive.handler = handle_provider_request
-    await services.catalog_sync.sync_now()
+    await services.catalog_sync.run_sync()
     app = await start_app(
         codes_per_client_per_hour=UNREACHABLE_RATE_LIMIT,
         verifications_per_client_per_hour=UNREACHABLE_RATE_LIMIT,

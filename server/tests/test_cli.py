@@ -9,7 +9,7 @@ from dozemark.cli import app
 from dozemark.entitlement.schemas import PlanId
 from dozemark.services import open_services
 from tests.support.helpers import EMAIL, count_rows
-from tests.support.providers import build_records, respond_with
+from tests.support.providers import build_records, build_handler
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ async def test_sync_catalog_loads_the_books(run_command, services, librivox):
 
 
 async def test_failed_sync_is_an_error(run_command, librivox):
-    librivox.handler = respond_with(500)
+    librivox.handler = build_handler(500)
     result = await run_command("sync-catalog")
     assert result.exit_code != 0
     assert "HTTP 500" in result.output

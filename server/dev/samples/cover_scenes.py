@@ -49,9 +49,9 @@ class Canvas:
         outline: list[Point] = [
             (x, y + amplitude * math.sin(phase + math.tau * x / wavelength)) for x in range(101)
         ]
-        self.fill_below(outline, color)
+        self.fill_area_below(outline, color)
 
-    def fill_below(self, outline: list[Point], color: str) -> None:
+    def fill_area_below(self, outline: list[Point], color: str) -> None:
         self.draw_polygon([*outline, (100, 100), (0, 100)], color)
 
 
@@ -98,7 +98,7 @@ def _draw_mountains(canvas: Canvas, palette: Palette) -> None:
             (x, ridge_y + (-1) ** index * canvas.random.uniform(0.5, spacing - 7))
             for index, x in enumerate(range(0, 100 + spacing, spacing))
         ]
-        canvas.fill_below(ridge, color)
+        canvas.fill_area_below(ridge, color)
 
 
 def _draw_forest(canvas: Canvas, palette: Palette) -> None:

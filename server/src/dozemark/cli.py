@@ -90,7 +90,7 @@ def sync_catalog(
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dozemark").setLevel(logging.INFO)
     try:
-        _run_command(lambda services: services.catalog_sync.sync_now(force_full=full))
+        _run_command(lambda services: services.catalog_sync.run_sync(force_full=full))
     except ProviderError as error:
         raise SystemExit(f"The sync stopped and will resume on the next run: {error}") from None
     typer.echo("The catalog is up to date.")

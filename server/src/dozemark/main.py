@@ -39,7 +39,7 @@ def create_app(
     async def run_services(app: FastAPI) -> AsyncIterator[None]:
         async with (
             open_services(settings, transport) as services,
-            services.user_changes.listen(),
+            services.user_changes.listen_for_changes(),
         ):
             app.state.services = services
             yield

@@ -14,7 +14,7 @@ from dozemark.database import Base, Database
 from dozemark.errors import ApiError, ErrorCode
 from dozemark.hashing import compute_keyed_hash
 
-WINDOW = timedelta(hours=1)
+WINDOW_DURATION = timedelta(hours=1)
 
 
 class RateLimitCounter(Base):
@@ -51,7 +51,7 @@ class RateLimiter:
                         retry_after_sec=math.ceil((counter.expires_at - now).total_seconds()),
                     )
 
-    async def refund_request(self, *limits: RateLimit) -> None:
+    async def revert_request_count(self, *limits: RateLimit) -> None:
         """Undo `count_request` for a request that had no effect."""
         async with self._database.begin() as session:
             for limit in limits:
@@ -72,12 +72,14 @@ async def _increment_counter(
     is_expired = RateLimitCounter.expires_at <= now
     statement = (
         insert(RateLimitCounter)
-        .values(key_hash=key_hash, request_count=1, expires_at=now + WINDOW)
+        .values(key_hash=key_hash, request_count=1, expires_at=now + WINDOW_DURATION)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={
                 "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case((is_expired, now + WINDOW), else_=RateLimitCounter.expires_at),
+                "expires_at": case(
+                    (is_expired, now + WINDOW_DURATION), else_=RateLimitCounter.expires_at
+                ),
             },
         )
         .returning(RateLimitCounter)

@@ -14,7 +14,9 @@ class SingleFlight(Generic[Result]):
     def __init__(self) -> None:
         self._tasks: dict[str, asyncio.Task[Result]] = {}
 
-    async def run(self, key: str, operation: Callable[[], Coroutine[None, None, Result]]) -> Result:
+    async def run_operation(
+        self, key: str, operation: Callable[[], Coroutine[None, None, Result]]
+    ) -> Result:
         task = self._tasks.get(key)
         if task is None:
             task = self._tasks[key] = asyncio.create_task(operation())

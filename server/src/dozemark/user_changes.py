@@ -32,7 +32,7 @@ class UserChangeListener:
         self._events_by_user: dict[str, set[asyncio.Event]] = {}
 
     @asynccontextmanager
-    async def listen(self) -> AsyncIterator[None]:
+    async def listen_for_changes(self) -> AsyncIterator[None]:
         task = asyncio.create_task(self._receive_notifications())
         try:
             yield
@@ -41,7 +41,7 @@ class UserChangeListener:
             await asyncio.wait([task])
 
     @contextmanager
-    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Event]:
+    def subscribe_to_user(self, user_id: UUID) -> Iterator[asyncio.Event]:
         """Yield an event that is set whenever the user may have changed."""
         event = asyncio.Event()
         events = self._events_by_user.setdefault(str(user_id), set())

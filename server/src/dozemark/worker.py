@@ -19,7 +19,7 @@ app = Celery("dozemark", broker=get_broker_url(load_settings()))
 
 @app.task
 def sync_catalog() -> None:
-    run_job(lambda services: services.catalog_sync.sync_if_due())
+    run_job(lambda services: services.catalog_sync.run_sync_if_due())
 
 
 @app.task

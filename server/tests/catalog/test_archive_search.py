@@ -10,7 +10,7 @@ from tests.support.providers import (
     build_item,
     build_record,
     build_records,
-    respond_with,
+    build_handler,
 )
 
 SEARCH_URL = "/discover/search?q=harbor"
@@ -99,7 +99,7 @@ async def test_stale_result_is_served_during_an_outage(search_ids, archive, serv
     archive.docs = [{"identifier": "tides"}]
     await search_ids("harbor")
     await backdate_rows(services.database, ArchiveCacheEntry.fetched_at, days=2)
-    archive.handler = respond_with(503)
+    archive.handler = build_handler(503)
     assert await search_ids("harbor") == ["tides"]
 
 
@@ -112,7 +112,7 @@ async def test_archive_failure_keeps_local_results(sync_records, client, archive
 
 
 async def test_archive_failure_before_the_first_sync_is_an_error(client, archive):
-    archive.handler = respond_with(503)
+    archive.handler = build_handler(503)
     assert get_error(await client.get(SEARCH_URL)) == (503, "provider_unavailable")
 
 
@@ -122,11 +122,11 @@ async def test_slow_archive_is_skipped_and_serves_the_next_search(
     await sync_records(build_record(1))
     may_respond = asyncio.Event()
 
-    async def respond_late(request):
+    async def delay_response(request):
         await may_respond.wait()
         return archive.build_response(request)
 
-    archive.handler = respond_late
+    archive.handler = delay_response
     archive.docs = [{"identifier": "tides"}]
     client = await create_client(token=token, archive_grace_period_sec=0.01)
     first_page = (await client.get(SEARCH_URL)).json()
@@ -137,7 +137,7 @@ async def test_slow_archive_is_skipped_and_serves_the_next_search(
 
 
 async def test_no_request_is_sent_until_retry_after_has_passed(client, archive):
-    archive.handler = respond_with(429, headers={"Retry-After": "600"})
+    archive.handler = build_handler(429, headers={"Retry-After": "600"})
     await client.get(SEARCH_URL)
     await client.get("/discover/book/archive/tides")
     assert len(archive.requests) == 1

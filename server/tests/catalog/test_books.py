@@ -6,7 +6,7 @@ from tests.support.providers import (
     build_file,
     build_item,
     build_record,
-    respond_with,
+    build_handler,
 )
 
 ARCHIVE_BOOK_URL = "/discover/book/archive/tides"
@@ -72,7 +72,7 @@ async def test_archive_book_known_to_librivox_uses_its_sections(sync_records, cl
 
 @pytest.mark.parametrize("case", UNAVAILABLE_ITEMS)
 async def test_unavailable_archive_item_is_not_found(client, archive, case):
-    archive.handler = respond_with(200, json=UNAVAILABLE_ITEMS[case])
+    archive.handler = build_handler(200, json=UNAVAILABLE_ITEMS[case])
     assert get_error(await client.get(ARCHIVE_BOOK_URL)) == (404, "not_found")
 
 
@@ -93,5 +93,5 @@ async def test_archive_failure_is_reported(client, archive, failure):
 async def test_archive_failure_is_not_cached(client, archive, failure):
     archive.handler = PROVIDER_FAILURES[failure]
     await client.get(ARCHIVE_BOOK_URL)
-    archive.handler = respond_with(200, json=build_item())
+    archive.handler = build_handler(200, json=build_item())
     assert (await client.get(ARCHIVE_BOOK_URL)).status_code == 200

@@ -8,7 +8,7 @@ from dozemark.catalog.models import LibriVoxBook, SyncRun
 from dozemark.catalog.providers.errors import ProviderError
 from dozemark.services import open_services
 from tests.support.helpers import backdate_rows, count_rows
-from tests.support.providers import PROVIDER_FAILURES, build_record, build_records, respond_with
+from tests.support.providers import PROVIDER_FAILURES, build_record, build_records, build_handler
 
 
 @pytest.fixture
@@ -25,7 +25,7 @@ def sleep_durations(monkeypatch):
 
 async def test_sync_ends_at_the_404_after_the_last_page(services, librivox):
     librivox.records = build_records(3)
-    await services.catalog_sync.sync_now()
+    await services.catalog_sync.run_sync()
     assert librivox.list_parameter_values("offset") == ["0", "3"]
 
 
@@ -49,10 +49,10 @@ async def test_failed_run_resumes_at_its_offset(services, librivox):
     librivox.records = build_records(501)
     librivox.handler = fail_after_first_page
     with pytest.raises(ProviderError):
-        await services.catalog_sync.sync_now()
+        await services.catalog_sync.run_sync()
     librivox.handler = librivox.build_response
     librivox.requests.clear()
-    await services.catalog_sync.sync_if_due()
+    await services.catalog_sync.run_sync_if_due()
     assert librivox.list_parameter_values("offset") == ["490", "501"]
     assert await count_rows(services.database, LibriVoxBook) == 501
 
@@ -83,32 +83,34 @@ async def test_withdrawn_books_are_removed_unless_many_are_missing(
 async def test_retries_back_off_from_the_request_interval(
     settings, transport, librivox, sleep_durations
 ):
-    librivox.handler = respond_with(500)
+    librivox.handler = build_handler(500)
     settings.sync_request_interval_sec = 5
     async with open_services(settings, transport) as services:
         with pytest.raises(ProviderError):
-            await services.catalog_sync.sync_now()
+            await services.catalog_sync.run_sync()
     assert sleep_durations == [5, 10, 20, 40]
 
 
 async def test_retry_waits_for_retry_after(services, librivox, sleep_durations):
-    librivox.handler = respond_with(429, headers={"Retry-After": "120"})
+    librivox.handler = build_handler(429, headers={"Retry-After": "120"})
     with pytest.raises(ProviderError):
-        await services.catalog_sync.sync_now()
+        await services.catalog_sync.run_sync()
     assert sleep_durations[1] == 120
 
 
 async def test_archive_outage_keeps_the_download_counts(sync_records, search_ids, archive):
     archive.docs = [{"identifier": "item_2", "downloads": 90}]
     await sync_records(*build_records(2))
-    archive.handler = respond_with(503)
+    archive.handler = build_handler(503)
     await sync_records(*build_records(3))
     assert await search_ids() == ["2", "1", "3"]
 
 
 async def test_concurrent_scheduled_syncs_run_once(services, librivox):
     librivox.records = build_records(1)
-    await asyncio.gather(services.catalog_sync.sync_if_due(), services.catalog_sync.sync_if_due())
+    await asyncio.gather(
+        services.catalog_sync.run_sync_if_due(), services.catalog_sync.run_sync_if_due()
+    )
     assert await count_rows(services.database, SyncRun) == 1
 
 
@@ -116,7 +118,7 @@ async def test_daily_sync_adds_releases_with_a_two_day_overlap(sync_records, ser
     await sync_records(*build_records(1))
     await backdate_rows(services.database, SyncRun.started_at, days=1)
     librivox.records = build_records(40)[1:]
-    await services.catalog_sync.sync_if_due()
+    await services.catalog_sync.run_sync_if_due()
     since = datetime.fromtimestamp(int(librivox.list_parameter_values("since")[0]), UTC)
     assert (datetime.now(UTC) - since).days == 3
     assert await count_rows(services.database, LibriVoxBook) == 40
@@ -125,7 +127,7 @@ async def test_daily_sync_adds_releases_with_a_two_day_overlap(sync_records, ser
 async def test_full_copy_is_repeated_after_a_week(sync_records, services, librivox):
     await sync_records(build_record(1))
     await backdate_rows(services.database, SyncRun.started_at, days=7)
-    await services.catalog_sync.sync_if_due()
+    await services.catalog_sync.run_sync_if_due()
     assert librivox.list_parameter_values("since") == [None, None]
 
 
@@ -139,7 +141,7 @@ async def test_withdrawal_during_a_run_does_not_remove_another_book(
 
     await sync_records(*build_records(502))
     librivox.handler = withdraw_first_book_after_first_page
-    await services.catalog_sync.sync_now(force_full=True)
+    await services.catalog_sync.run_sync(force_full=True)
     assert (await client.get("/discover/book/librivox/501")).status_code == 200
 
 

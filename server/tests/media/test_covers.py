@@ -9,7 +9,7 @@ from PIL import Image
 
 from dozemark.media.download import MAX_DOWNLOAD_BYTES
 from tests.support.helpers import get_error
-from tests.support.providers import PROVIDER_FAILURES, build_item, build_records, respond_with
+from tests.support.providers import PROVIDER_FAILURES, build_item, build_records, build_handler
 
 COVER_URL = "/media/covers/librivox/1.jpg"
 
@@ -20,7 +20,7 @@ def encode_png(width, height):
     return output.getvalue()
 
 
-def redirect_to(location):
+def build_redirect_handler(location):
     def build_response(request):
         if request.url == location:
             return httpx.Response(200, content=encode_png(10, 10))
@@ -30,19 +30,19 @@ def redirect_to(location):
 
 
 UNUSABLE_SOURCES = {
-    "missing": respond_with(404),
-    "not_an_image": respond_with(200, content=b"%PDF-1.4"),
-    "too_many_bytes": respond_with(200, content=encode_png(10, 10) + bytes(MAX_DOWNLOAD_BYTES)),
-    "too_many_pixels": respond_with(200, content=encode_png(7000, 7000)),
-    "placeholder": redirect_to("https://archive.org/images/notfound2x.png"),
-    "redirect_loop": respond_with(302, headers={"Location": "/again"}),
+    "missing": build_handler(404),
+    "not_an_image": build_handler(200, content=b"%PDF-1.4"),
+    "too_many_bytes": build_handler(200, content=encode_png(10, 10) + bytes(MAX_DOWNLOAD_BYTES)),
+    "too_many_pixels": build_handler(200, content=encode_png(7000, 7000)),
+    "placeholder": build_redirect_handler("https://archive.org/images/notfound2x.png"),
+    "redirect_loop": build_handler(302, headers={"Location": "/again"}),
 }
 
 
 @pytest.fixture(autouse=True)
 async def load_catalog(sync_records, archive):
     await sync_records(*build_records(2))
-    archive.handler = respond_with(200, content=encode_png(1800, 1200))
+    archive.handler = build_handler(200, content=encode_png(1800, 1200))
 
 
 async def test_cover_is_a_resized_jpeg(anonymous_client):
@@ -68,13 +68,13 @@ async def test_matching_etag_returns_not_modified(client):
 
 
 async def test_item_outside_the_catalog_has_no_cover(client, archive):
-    archive.handler = respond_with(200, json=build_item(collection="community_audio"))
+    archive.handler = build_handler(200, json=build_item(collection="community_audio"))
     assert get_error(await client.get("/media/covers/archive/tides.jpg")) == (404, "not_found")
     assert [request.url.path for request in archive.requests] == ["/metadata/tides"]
 
 
 async def test_redirect_to_a_storage_node_is_followed(client, archive):
-    archive.handler = redirect_to("https://dn720001.ca.archive.org/0/items/covers/1.jpg")
+    archive.handler = build_redirect_handler("https://dn720001.ca.archive.org/0/items/covers/1.jpg")
     assert (await client.get(COVER_URL)).status_code == 200
 
 
@@ -89,7 +89,7 @@ async def test_redirect_to_a_storage_node_is_followed(client, archive):
     ],
 )
 async def test_redirect_to_another_origin_is_not_followed(client, archive, location):
-    archive.handler = redirect_to(location)
+    archive.handler = build_redirect_handler(location)
     assert get_error(await client.get(COVER_URL)) == (404, "not_found")
     assert location not in [str(request.url) for request in archive.requests]
 
@@ -136,19 +136,19 @@ async def test_unusable_source_is_fetched_again_after_a_day(client, archive, set
     yesterday = (datetime.now(UTC) - timedelta(days=1)).timestamp()
     for path in settings.media_directory.rglob("*.jpg"):
         os.utime(path, (yesterday, yesterday))
-    archive.handler = respond_with(200, content=encode_png(10, 10))
+    archive.handler = build_handler(200, content=encode_png(10, 10))
     assert (await client.get(COVER_URL)).status_code == 200
 
 
 async def test_outage_page_is_not_cached_as_a_missing_cover(client, archive):
     archive.handler = PROVIDER_FAILURES["html_outage_page"]
     await client.get(COVER_URL)
-    archive.handler = respond_with(200, content=encode_png(10, 10))
+    archive.handler = build_handler(200, content=encode_png(10, 10))
     assert (await client.get(COVER_URL)).status_code == 200
 
 
 async def test_no_cover_is_fetched_until_retry_after_has_passed(client, archive):
-    archive.handler = respond_with(429, headers={"Retry-After": "600"})
+    archive.handler = build_handler(429, headers={"Retry-After": "600"})
     await client.get(COVER_URL)
     await client.get("/media/covers/librivox/2.jpg")
     assert len(archive.requests) == 1

@@ -51,7 +51,7 @@ def build_item(files=None, **metadata):
     }
 
 
-def respond_with(status, **content):
+def build_handler(status, **content):
     return lambda request: httpx.Response(status, **content)
 
 
@@ -64,11 +64,11 @@ def raise_connection_error(request):
 
 
 PROVIDER_FAILURES = {
-    "empty_500": respond_with(500, html=""),
-    "error_with_200": respond_with(200, json={"error": "[BACKEND_ERROR] no shards"}),
-    "html_outage_page": respond_with(200, html="<html><h1>Database error</h1></html>"),
-    "html_404": respond_with(404, html="<html>Not found</html>"),
-    "rate_limited": respond_with(429, headers={"Retry-After": "0"}),
+    "empty_500": build_handler(500, html=""),
+    "error_with_200": build_handler(200, json={"error": "[BACKEND_ERROR] no shards"}),
+    "html_outage_page": build_handler(200, html="<html><h1>Database error</h1></html>"),
+    "html_404": build_handler(404, html="<html>Not found</html>"),
+    "rate_limited": build_handler(429, headers={"Retry-After": "0"}),
     "timeout": raise_timeout,
     "connection_error": raise_connection_error,
 }

@@ -33,7 +33,7 @@ class SignInCodeService:
         try:
             await send_code_email(settings, email, code, CODE_LIFETIME)
         except ApiError:
-            await self._rate_limiter.refund_request(*address_limits)
+            await self._rate_limiter.revert_request_count(*address_limits)
             raise
         await self._store_code(email, code)
 

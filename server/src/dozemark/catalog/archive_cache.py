@@ -19,7 +19,7 @@ from dozemark.catalog.schemas import SearchParameters
 from dozemark.database import Database, build_upsert
 from dozemark.single_flight import SingleFlight
 
-CACHE_FRESHNESS = timedelta(hours=12)
+CACHE_TTL = timedelta(hours=12)
 CACHE_RETENTION = timedelta(days=7)
 MAX_CONCURRENT_REQUESTS = 4
 QUEUE_TIMEOUT_SEC = 5
@@ -76,11 +76,11 @@ class CachedArchive:
         # With the collections in the key, removing one takes effect immediately.
         key_hash = sha256(json.dumps([self._archive.collections, key]).encode()).hexdigest()
         entry = (await self._database.execute(SELECT_ENTRY, {"key_hash": key_hash})).first()
-        if entry and datetime.now(UTC) - entry.fetched_at < CACHE_FRESHNESS:
+        if entry and datetime.now(UTC) - entry.fetched_at < CACHE_TTL:
             return bytes(entry.value_json)
         try:
             async with asyncio.timeout(timeout_sec):
-                return await self._refreshes.run(
+                return await self._refreshes.run_operation(
                     key_hash, lambda: self._refresh_entry(key_hash, fetch)
                 )
         except (ProviderError, TimeoutError) as error:

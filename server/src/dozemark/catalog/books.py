@@ -22,7 +22,7 @@ class Book(BookSummary):
     sections: list[CatalogSection]
 
 
-def sum_durations(sections: list[CatalogSection]) -> int | None:
+def sum_durations_sec(sections: list[CatalogSection]) -> int | None:
     """Return the total in seconds, or `None` when a section's duration is unknown."""
     durations = [section.duration_sec or 0 for section in sections]
     return sum(durations) if all(durations) else None

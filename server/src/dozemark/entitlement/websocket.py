@@ -44,16 +44,16 @@ async def _receive_token(websocket: WebSocket) -> str:
 async def _push_entitlements(websocket: WebSocket, services: Services, token: str) -> None:
     """Send the entitlement now, on each change and at its expiry, until `token` is refused."""
     caller = await services.accounts.authenticate_token(token)
-    with services.user_changes.subscribe(caller.user_id) as changed:
+    with services.user_changes.subscribe_to_user(caller.user_id) as change_event:
         while True:
-            changed.clear()
+            change_event.clear()
             await services.accounts.authenticate_token(token)
             entitlement = await services.entitlements.get_entitlement(caller.user_id)
             await websocket.send_text(EntitlementMessage(entitlement=entitlement).model_dump_json())
             next_expiry = min(caller.expires_at, entitlement.expires_at or caller.expires_at)
             timeout_sec = (next_expiry - datetime.now(UTC)).total_seconds()
             with suppress(TimeoutError):
-                await asyncio.wait_for(changed.wait(), timeout_sec)
+                await asyncio.wait_for(change_event.wait(), timeout_sec)
 
 
 async def _discard_messages(websocket: WebSocket) -> None:

@@ -48,7 +48,9 @@ class CoverService:
             await self._rate_limiter.count_request(
                 RateLimit("cover fetches per client", client_id, self._fetches_per_hour)
             )
-            cover = await self._fetches.run(key, lambda: self._fill_cache(key, source, book_id))
+            cover = await self._fetches.run_operation(
+                key, lambda: self._fill_cache(key, source, book_id)
+            )
         if cover == NO_COVER:
             raise ApiError(ErrorCode.NOT_FOUND, f"The book {key} has no usable cover.")
         return cover

@@ -2,7 +2,7 @@ import re
 
 import httpx
 
-from dozemark.catalog.books import Book, BookSummary, sum_durations
+from dozemark.catalog.books import Book, BookSummary, sum_durations_sec
 from dozemark.catalog.languages import get_language_name
 from dozemark.catalog.providers.archive_query import build_any_of_clause
 from dozemark.catalog.providers.archive_records import (
@@ -124,7 +124,7 @@ def _convert_book(metadata: ItemMetadata, files: list[ItemFile]) -> Book | None:
     if not sections:
         return None
     summary = _convert_summary(metadata)
-    summary.duration_sec = sum_durations(sections) or summary.duration_sec
+    summary.duration_sec = sum_durations_sec(sections) or summary.duration_sec
     if cover := next((file for file in files if file.format == "JPEG" and not file.private), None):
         summary.cover_source_url = build_download_url(metadata.identifier, cover.name)
     return Book(

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import BaseModel, BeforeValidator, Field
 
-from dozemark.catalog.books import Book, sum_durations
+from dozemark.catalog.books import Book, sum_durations_sec
 from dozemark.catalog.providers.archive_urls import (
     build_download_url,
     build_thumbnail_url,
@@ -81,7 +81,7 @@ def convert_record(record: BookRecord) -> Book | None:
         ),
         language=record.language or None,
         # `totaltimesecs` is entered by hand, so the sections are more reliable.
-        duration_sec=sum_durations(sections) or parse_duration_sec(record.totaltimesecs),
+        duration_sec=sum_durations_sec(sections) or parse_duration_sec(record.totaltimesecs),
         cover_source_url=_normalize_cover_url(record.coverart_jpg, identifier),
         description=convert_html_to_text(record.description),
         source_url=record.url_librivox.replace("http://", "https://", 1),

@@ -50,11 +50,11 @@ class CatalogSync:
         self._librivox = librivox
         self._archive = archive
 
-    async def sync_now(self, *, force_full: bool = False) -> None:
+    async def run_sync(self, *, force_full: bool = False) -> None:
         async with self._hold_lock():
             await self._execute_run(force_full=force_full)
 
-    async def sync_if_due(self) -> None:
+    async def run_sync_if_due(self) -> None:
         async with self._hold_lock():
             async with self._database.begin() as session:
                 is_due = await is_sync_due(session)
