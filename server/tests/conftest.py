@@ -12,7 +12,8 @@ from dozemark.database import Base
 from dozemark.main import create_app
 from dozemark.services import open_services
 from dozemark.settings import Settings
-from tests.support.helpers import EMAIL, build_auth_header
+from tests.support.api import build_auth_header
+from tests.support.constants import EMAIL
 from tests.support.providers import FakeArchive, FakeLibriVox
 
 

@@ -8,8 +8,9 @@ from dozemark.catalog.models import LibriVoxBook
 from dozemark.cli import app
 from dozemark.entitlement.schemas import PlanId
 from dozemark.services import open_services
-from tests.support.helpers import EMAIL, count_rows
-from tests.support.providers import build_records, build_handler
+from tests.support.constants import EMAIL
+from tests.support.providers import build_handler, build_records
+from tests.support.rows import count_rows
 
 
 @pytest.fixture

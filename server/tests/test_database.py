@@ -5,7 +5,8 @@ import pytest
 from sqlalchemy import text
 
 from dozemark.database import Database
-from tests.support.helpers import EMAIL, get_error
+from tests.support.api import get_error
+from tests.support.constants import EMAIL
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,8 @@ import signal
 import httpx
 import pytest
 
-from tests.support.helpers import EMAIL, TIMEOUT_SEC, build_auth_header
+from tests.support.api import build_auth_header
+from tests.support.constants import EMAIL, TIMEOUT_SEC
 from tests.support.processes import run_module
 
 

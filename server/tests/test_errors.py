@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.helpers import get_error
+from tests.support.api import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -4,8 +4,9 @@ from dozemark.auth.models import SignInCode, UserSession
 from dozemark.catalog.models import ArchiveCacheEntry, SyncRun
 from dozemark.pruning import prune_expired_rows
 from dozemark.rate_limits import RateLimitCounter
-from tests.support.helpers import EMAIL, backdate_rows, count_rows
+from tests.support.constants import EMAIL
 from tests.support.providers import build_record
+from tests.support.rows import backdate_rows, count_rows
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,7 @@
 import asyncio
 from uuid import uuid4
 
-from tests.support.helpers import TIMEOUT_SEC
+from tests.support.constants import TIMEOUT_SEC
 
 
 async def test_subscribers_reload_one_at_a_time_after_connecting(services):

@@ -1,6 +1,6 @@
 from dozemark.auth.models import UserSession
-from tests.support.helpers import backdate_rows, wait_for_row_count
 from tests.support.processes import run_module
+from tests.support.rows import backdate_rows, wait_for_row_count
 
 CELERY = ("celery", "-A", "dozemark.worker")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.helpers import EMAIL
+from tests.support.constants import EMAIL
 
 
 @pytest.fixture

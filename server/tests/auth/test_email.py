@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.helpers import EMAIL, get_error
+from tests.support.api import get_error
+from tests.support.constants import EMAIL
 
 
 @pytest.mark.parametrize("subtype", ["plain", "html"])

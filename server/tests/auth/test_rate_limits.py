@@ -4,7 +4,9 @@ from collections import Counter
 import pytest
 
 from dozemark.rate_limits import RateLimitCounter
-from tests.support.helpers import EMAIL, backdate_rows, get_error
+from tests.support.api import get_error
+from tests.support.constants import EMAIL
+from tests.support.rows import backdate_rows
 
 
 async def post_code_request(client, email=EMAIL):

@@ -8,7 +8,9 @@ from dozemark.auth.models import SignInCode, User, UserSession
 from dozemark.auth.tokens import encode_token
 from dozemark.entitlement.models import EntitlementRecord
 from dozemark.entitlement.schemas import PlanId
-from tests.support.helpers import EMAIL, build_auth_header, count_rows, get_error
+from tests.support.api import build_auth_header, get_error
+from tests.support.constants import EMAIL
+from tests.support.rows import count_rows
 
 
 async def is_token_accepted(client, token):

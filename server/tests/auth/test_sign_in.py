@@ -6,7 +6,9 @@ import pytest
 from pydantic import SecretStr
 
 from dozemark.auth.models import SignInCode, User
-from tests.support.helpers import EMAIL, backdate_rows, build_auth_header, count_rows, get_error
+from tests.support.api import build_auth_header, get_error
+from tests.support.constants import EMAIL
+from tests.support.rows import backdate_rows, count_rows
 
 
 def build_wrong_code(code):

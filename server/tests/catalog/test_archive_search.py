@@ -4,14 +4,15 @@ import pytest
 
 from dozemark.catalog.archive_cache import MAX_CONCURRENT_REQUESTS
 from dozemark.catalog.models import ArchiveCacheEntry
-from tests.support.helpers import backdate_rows, get_error, wait_for_row_count
+from tests.support.api import get_error
 from tests.support.providers import (
     PROVIDER_FAILURES,
+    build_handler,
     build_item,
     build_record,
     build_records,
-    build_handler,
 )
+from tests.support.rows import backdate_rows, wait_for_row_count
 
 SEARCH_URL = "/discover/search?q=harbor"
 SCOPE = 'collection:("librivoxaudio") AND mediatype:audio'

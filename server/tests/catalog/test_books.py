@@ -1,12 +1,12 @@
 import pytest
 
-from tests.support.helpers import get_error
+from tests.support.api import get_error
 from tests.support.providers import (
     PROVIDER_FAILURES,
     build_file,
+    build_handler,
     build_item,
     build_record,
-    build_handler,
 )
 
 ARCHIVE_BOOK_URL = "/discover/book/archive/tides"

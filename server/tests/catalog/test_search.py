@@ -1,7 +1,7 @@
 import pytest
 
 from dozemark.catalog.genres import Genre
-from tests.support.helpers import get_error
+from tests.support.api import get_error
 from tests.support.providers import build_record, build_records
 
 DETECTIVE_FICTION_ID = 22

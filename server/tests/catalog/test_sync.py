@@ -7,8 +7,8 @@ import pytest
 from dozemark.catalog.models import LibriVoxBook, SyncRun
 from dozemark.catalog.providers.errors import ProviderError
 from dozemark.services import open_services
-from tests.support.helpers import backdate_rows, count_rows
-from tests.support.providers import PROVIDER_FAILURES, build_record, build_records, build_handler
+from tests.support.providers import PROVIDER_FAILURES, build_handler, build_record, build_records
+from tests.support.rows import backdate_rows, count_rows
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import pytest
 
 from dozemark.entitlement.models import EntitlementRecord
 from dozemark.entitlement.schemas import PlanId
-from tests.support.helpers import backdate_rows
+from tests.support.rows import backdate_rows
 
 
 async def get_trial_eligibility(client):

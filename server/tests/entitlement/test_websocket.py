@@ -9,7 +9,7 @@ from websockets.asyncio.client import connect
 
 from dev.background_server import serve_in_background
 from dozemark.entitlement.schemas import PlanId
-from tests.support.helpers import TIMEOUT_SEC
+from tests.support.constants import TIMEOUT_SEC
 
 
 @pytest.fixture

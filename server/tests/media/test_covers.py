@@ -8,8 +8,8 @@ import pytest
 from PIL import Image
 
 from dozemark.media.download import MAX_DOWNLOAD_BYTES
-from tests.support.helpers import get_error
-from tests.support.providers import PROVIDER_FAILURES, build_item, build_records, build_handler
+from tests.support.api import get_error
+from tests.support.providers import PROVIDER_FAILURES, build_handler, build_item, build_records
 
 COVER_URL = "/media/covers/librivox/1.jpg"
 

@@ -3,16 +3,7 @@ from datetime import timedelta
 from sqlalchemy import func, select, update
 from tenacity import retry, stop_after_delay, wait_fixed
 
-EMAIL = "reader@example.com"
-TIMEOUT_SEC = 60
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def build_auth_header(token):
-    return {"Authorization": f"Bearer {token}"}
+from tests.support.constants import TIMEOUT_SEC
 
 
 async def backdate_rows(database, column, **duration):

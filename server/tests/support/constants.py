@@ -1,0 +1,2 @@
+EMAIL = "reader@example.com"
+TIMEOUT_SEC = 60
