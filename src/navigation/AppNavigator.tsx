@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ComponentProps, type ReactElement } from "react";
 
 import { AccountScreen } from "../features/auth/screens/AccountScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
@@ -47,16 +47,15 @@ const BEDSIDE_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+function renderScreenLayer(
+  props: ComponentProps<typeof ScreenLayer>,
+): ReactElement {
+  return <ScreenLayer {...props} />;
+}
+
 export function AppNavigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={SCREEN_OPTIONS}
-      layout={({ state, children }) => (
-        <ScreenLayer focusedRouteName={state.routes[state.index].name}>
-          {children}
-        </ScreenLayer>
-      )}
-    >
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={renderScreenLayer}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="BookDetail" component={BookDetailScreen} />
       <Stack.Screen

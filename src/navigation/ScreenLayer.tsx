@@ -1,3 +1,4 @@
+import type { NavigationState } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,15 +10,16 @@ import { BEDSIDE_THEME } from "../theme/themes";
 import type { StackRoutes } from "./types";
 
 interface ScreenLayerProps {
-  focusedRouteName: keyof StackRoutes;
+  state: NavigationState<StackRoutes>;
   children: ReactNode;
 }
 
 /** The layer under the sheets: the screens and the toast. */
 export function ScreenLayer({
-  focusedRouteName,
+  state,
   children,
 }: ScreenLayerProps): ReactElement {
+  const focusedRouteName = state.routes[state.index].name;
   const theme = useTheme();
   const isCovered = useAtomValue(openSheetCountAtom) > 0;
 
