@@ -1,3 +1,4 @@
+import { computeSum } from "../../src/core/math";
 import {
   type DirectoryEntry,
   DiskFullError,
@@ -44,7 +45,7 @@ export function createFakeFileSystem(
   const getFileSize = (path: string): number =>
     getContentSize(requireContent(files, path));
   const getUsedBytes = (): number =>
-    listAllPaths().reduce((total, path) => total + getFileSize(path), 0);
+    computeSum(listAllPaths().map(getFileSize));
 
   async function writeContent(
     path: string,

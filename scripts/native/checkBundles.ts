@@ -4,11 +4,10 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { formatMegabytes } from "../support/formatMegabytes";
 import { findDevelopmentSources, listSources } from "./bundleSources";
 
 const PLATFORMS = ["ios", "android"];
-const BYTES_PER_MEGABYTE = 1_000_000;
-
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === "darwin" ? "osx" : "linux64"}-bin/hermesc`;
 
 function runCommand(command: string, commandArguments: string[]): void {
@@ -42,9 +41,9 @@ function checkBundle(platform: string, outputDirectory: string): void {
     ...["-emit-binary", "-O", "-w"],
     ...["-out", bytecodePath, bundlePath],
   ]);
-  const sizeMegabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
+  const sizeBytes = statSync(bytecodePath).size;
   console.log(
-    `${platform}: ${sources.length} sources, ${sizeMegabytes.toFixed(1)} MB of bytecode`,
+    `${platform}: ${sources.length} sources, ${formatMegabytes(sizeBytes)} of bytecode`,
   );
 }
 

@@ -1,5 +1,5 @@
+import { findMedian } from "../../src/core/math";
 import { SECONDS_PER_MINUTE } from "../../src/core/time/constants";
-import { findMedian } from "../../src/features/sleep/services/statistics";
 import type { OnsetLabels } from "./recordings";
 import type { ReplayResult } from "./replayRecording";
 

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { computeSum } from "../../src/core/math";
 import { listStoredBooks, selectFixture } from "../support/importFiles";
 import { pressControl, renderApp } from "../support/renderApp";
 import { launchApp } from "../support/testApp";
@@ -21,6 +22,6 @@ it("imports an M4B with 12 markers as one book whose 12 chapters sum to the file
   const books = await listStoredBooks(app);
   expect(books.map(({ chapters }) => chapters.length)).toEqual([12]);
   expect(
-    books[0].chapters.reduce((sum, { durationSec }) => sum + durationSec, 0),
+    computeSum(books[0].chapters.map(({ durationSec }) => durationSec)),
   ).toBeCloseTo(FILE_DURATION_SEC);
 });

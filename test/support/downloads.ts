@@ -4,6 +4,7 @@ import {
   type CatalogBookOptions,
 } from "../../dev/samples/catalogBookBuilder";
 import { findLibraryBookId } from "../../src/core/database/repositories/catalogBookRepository";
+import { computeSum } from "../../src/core/math";
 import { bookDownloadsAtom } from "../../src/features/downloads/atoms/downloadAtoms";
 import { RETRY_DELAYS_SEC } from "../../src/features/downloads/services/jobScheduling";
 import {
@@ -67,10 +68,7 @@ export function getBookDownload({ context }: TestApp, bookId: string) {
 }
 
 export function advanceThroughRetries(app: TestApp) {
-  return advanceSeconds(
-    app,
-    RETRY_DELAYS_SEC.reduce((sum, delaySec) => sum + delaySec),
-  );
+  return advanceSeconds(app, computeSum(RETRY_DELAYS_SEC));
 }
 
 export async function startDownload(

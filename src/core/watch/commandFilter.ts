@@ -1,4 +1,5 @@
 import type { Clock } from "../platform/Clock";
+import { getElapsedMs } from "../time/elapsedTime";
 
 /** Long enough for a command to start the phone's process. */
 const MAX_COMMAND_AGE_MS = 10_000;
@@ -11,7 +12,7 @@ export function createCommandFilter(
 
   // A time in the future was taken before the phone's clock was set back, so its age is unknown.
   const isFresh = (timeMs: number): boolean =>
-    Math.abs(clock.getTimeMs() - timeMs) <= MAX_COMMAND_AGE_MS;
+    getElapsedMs(timeMs, clock.getTimeMs()) <= MAX_COMMAND_AGE_MS;
 
   return (issuedAtMs) => {
     const isSuperseded =

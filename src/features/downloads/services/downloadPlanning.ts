@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from "uuid";
 
 import { getBookEndSec } from "../../../core/chapters";
+import { computeSum } from "../../../core/math";
 import { getBookDirectory } from "../../../core/storagePaths";
 import { SECONDS_PER_MINUTE } from "../../../core/time/constants";
 import type { Book, BookWithChapters } from "../../../models/Book";
@@ -36,10 +37,7 @@ function estimateSectionBytes(section: Section): number {
 
 /** The download size, with an estimate for each section whose size the catalog lacks. */
 export function estimateBookBytes({ sections }: DownloadableBook): number {
-  return sections.reduce(
-    (totalBytes, section) => totalBytes + estimateSectionBytes(section),
-    0,
-  );
+  return computeSum(sections.map(estimateSectionBytes));
 }
 
 /** Starts each chapter where the previous one ends. */

@@ -1,4 +1,5 @@
 import { updateDownloadJob } from "../../../core/database/repositories/downloadJobRepository";
+import { computeSum } from "../../../core/math";
 import { DiskFullError } from "../../../core/platform/FileSystem";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import type { DownloadError, DownloadJob } from "../../../models/DownloadJob";
@@ -188,8 +189,10 @@ export function startDownloadQueue(
       advanceQueue(bookId);
     },
     getPendingBytes: () =>
-      listAllJobs()
-        .filter(isJobPending)
-        .reduce((sum, { bytes }) => sum + bytes, 0),
+      computeSum(
+        listAllJobs()
+          .filter(isJobPending)
+          .map(({ bytes }) => bytes),
+      ),
   };
 }

@@ -1,3 +1,4 @@
+import { computeSum } from "../../../core/math";
 import type { Store } from "../../../core/ServiceContext";
 import { bookDownloadsAtom, receivedBytesAtom } from "../atoms/downloadAtoms";
 import type { BookDownload } from "./DownloadService";
@@ -39,7 +40,7 @@ function summarizeJobs(
     bookId,
     sectionStates: sectionJobs.map(({ state }) => state),
     doneSectionCount: doneJobs.length,
-    totalBytes: sectionJobs.reduce((sum, { bytes }) => sum + bytes, 0),
+    totalBytes: computeSum(sectionJobs.map(({ bytes }) => bytes)),
     isActive: sectionJobs.some(isJobPending),
     error: sectionJobs.find(({ state }) => state === "failed")?.error ?? null,
   };
@@ -50,9 +51,9 @@ export function publishReceivedBytes(
   bookId: string,
   jobs: TrackedJob[],
 ): void {
-  const receivedBytes = jobs
-    .filter(isSectionJob)
-    .reduce((sum, job) => sum + getReceivedBytes(job), 0);
+  const receivedBytes = computeSum(
+    jobs.filter(isSectionJob).map(getReceivedBytes),
+  );
   store.set(receivedBytesAtom, (map) =>
     replaceEntry(map, bookId, receivedBytes),
   );

@@ -3,6 +3,7 @@ import { v4 as generateUuid } from "uuid";
 import type { DatabaseClient } from "../../../core/database/databaseClient";
 import { insertBook } from "../../../core/database/repositories/bookRepository";
 import { assertFreeSpace } from "../../../core/freeSpace";
+import { computeSum } from "../../../core/math";
 import type { PickedFile } from "../../../core/platform/DocumentPicker";
 import { getBookDirectory } from "../../../core/storagePaths";
 import { formatTimestamp } from "../../../core/time/timestamps";
@@ -21,10 +22,7 @@ interface BatchOptions extends StagingOptions {
 }
 
 export function sumFileSizes(pickedFiles: PickedFile[]): number {
-  return pickedFiles.reduce(
-    (totalBytes, { sizeBytes }) => totalBytes + (sizeBytes ?? 0),
-    0,
-  );
+  return computeSum(pickedFiles.map(({ sizeBytes }) => sizeBytes ?? 0));
 }
 
 /** Moves the group's files into the directory of `bookId`, and returns the rows that describe them. */

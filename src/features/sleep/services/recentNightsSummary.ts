@@ -1,8 +1,8 @@
 import { listRecentNights } from "../../../core/database/repositories/nightHistoryRepository";
+import { computeSum, findMedian } from "../../../core/math";
 import type { SqlExecutor } from "../../../core/platform/Database";
 import { MS_PER_MINUTE } from "../../../core/time/constants";
 import type { Night } from "../../../models/Night";
-import { findMedian } from "./statistics";
 
 const RECENT_NIGHT_COUNT = 7;
 
@@ -39,6 +39,6 @@ export async function summarizeRecentNights(
       nights.map((night) => night.listenedBeforeOnsetSec),
     ),
     medianOnsetTimeMs: findMedian(nights.map(getOnsetTimeMs)),
-    totalListenedSec: nights.reduce((sum, night) => sum + night.listenedSec, 0),
+    totalListenedSec: computeSum(nights.map((night) => night.listenedSec)),
   };
 }

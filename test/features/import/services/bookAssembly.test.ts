@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { computeSum } from "../../../../src/core/math";
 import {
   assembleBook,
   type BookFile,
@@ -113,12 +114,10 @@ describe("chapters", () => {
     const marker = fc.tuple(fc.string(), fc.double({ min: -10, max: 70 }));
     fc.assert(
       fc.property(fc.array(marker), (markers) => {
-        expect(
-          assembleMarkers(...markers).reduce(
-            (sum, { durationSec }) => sum + durationSec,
-            0,
-          ),
-        ).toBeCloseTo(60);
+        const durationsSec = assembleMarkers(...markers).map(
+          ({ durationSec }) => durationSec,
+        );
+        expect(computeSum(durationsSec)).toBeCloseTo(60);
       }),
       { seed: 1 },
     );

@@ -1,5 +1,5 @@
+import { computeMedian } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { computeMedian } from "../statistics";
 import type { SampleSeries } from "./sampleSeries";
 import { isSignalWeak } from "./signalStrength";
 

@@ -1,5 +1,5 @@
+import { computeMean } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { computeMean } from "../statistics";
 import { type Epoch, hasMovement, isMinuteEnd } from "./epoch";
 
 const WINDOW_MINUTE_COUNT = 10;

@@ -1,5 +1,5 @@
+import { computeMean, computeMedian } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
-import { computeMean, computeMedian } from "../statistics";
 import {
   type Epoch,
   EPOCH_DURATION_MS,
