@@ -4,8 +4,7 @@ import { readLabels, readRecordings } from "./recordings";
 import { replayRecording } from "./replayRecording";
 import { scoreResults, type Scores } from "./scoreResults";
 
-const USAGE =
-  "Usage: tsx scripts/sleep/checkSleepTargets.ts <sleep_data_directory>";
+const USAGE = "Usage: npm run -s check:sleep -- <sleep_data_directory>";
 
 type Limit = [score: keyof Scores, comparison: "<=" | ">=", value: number];
 

@@ -30,25 +30,19 @@ export function replayRecording(
   let motionIndex = 0;
 
   for (let timeMs = 0; timeMs <= endMs; timeMs += MS_PER_SECOND) {
-    for (
-      ;
-      getRowTimeMs(heartRate, heartRateIndex) <= timeMs;
-      heartRateIndex++
-    ) {
+    while (getRowTimeMs(heartRate, heartRateIndex) <= timeMs) {
       detector.addHeartRate(
         getRowTimeMs(heartRate, heartRateIndex),
         heartRate[heartRateIndex].bpm,
       );
+      heartRateIndex += 1;
     }
-    for (
-      ;
-      getRowTimeMs(motion, motionIndex) + EPOCH_DURATION_MS <= timeMs;
-      motionIndex++
-    ) {
+    while (getRowTimeMs(motion, motionIndex) + EPOCH_DURATION_MS <= timeMs) {
       detector.addMotion(
         getRowTimeMs(motion, motionIndex),
         motion[motionIndex].peakDeviationG,
       );
+      motionIndex += 1;
     }
     const detection = detector.detectSleep(timeMs);
     if (detection) {

@@ -42,11 +42,10 @@ export function createAuthRoutes(context: RouteContext): FakeRoute[] {
     if (!storedCode || storedCode.expiresAtMs <= clock.getTimeMs()) {
       throw new RouteError("expired_code");
     }
-    storedCode.failedAttemptCount += Number(code !== storedCode.code);
-    if (storedCode.failedAttemptCount >= MAX_ATTEMPT_COUNT) {
-      throw new RouteError("too_many_attempts");
-    }
-    if (code !== storedCode.code) {
+    const isWrongCode = code !== storedCode.code;
+if (isWrongCode) { storedCode.failedAttemptCount += 1; }
+if (storedCode.failedAttemptCount >= MAX_ATTEMPT_COUNT) { throw new RouteError("too_many_attempts"); }
+if (isWrongCode) {
       throw new RouteError("wrong_code");
     }
     state.codesByEmail.delete(email);

@@ -62,13 +62,13 @@ export async function importBatch(
   await assertFreeSpace(fileSystem, sumFileSizes(pickedFiles));
 
   const stagingDirectory = getBookDirectory(`staging-${generateUuid()}`);
-  let unownedDirectories = [stagingDirectory];
+  let uncommittedDirectories: string[] = [];
   try {
     const groups = await stageFiles(options, pickedFiles, stagingDirectory);
     const books: BookWithChapters[] = [];
     for (const group of groups) {
       const bookId = generateUuid();
-      unownedDirectories.push(getBookDirectory(bookId));
+      uncommittedDirectories.push(getBookDirectory(bookId));
       books.push(await storeBookFiles(options, bookId, group));
     }
     await database.runTransaction(async (transaction) => {
@@ -77,12 +77,14 @@ export async function importBatch(
       }
       throwIfCanceled(signal);
     });
-    unownedDirectories = [stagingDirectory];
+    uncommittedDirectories = [];
     return books;
   } finally {
     // The next launch repeats a deletion that fails here.
     await Promise.allSettled(
-      unownedDirectories.map((directory) => fileSystem.deletePath(directory)),
+      [stagingDirectory, ...uncommittedDirectories].map((directory) =>
+        fileSystem.deletePath(directory),
+      ),
     );
   }
 }

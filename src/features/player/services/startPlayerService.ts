@@ -25,11 +25,23 @@ import { startSessionRecording } from "./position/positionHistory";
 import { startPositionPublishing } from "./position/positionPublishing";
 import { startProgressSaving } from "./position/progressSaving";
 
+function startPlaybackLogging(
+  { logger }: ServiceContext,
+  player: PlayerService,
+): void {
+  player.addListener("started", ({ origin }) =>
+    logger.logEvent("playback.started", origin ?? "automatic"),
+  );
+  player.addListener("stopped", ({ reason }) =>
+    logger.logEvent("playback.stopped", reason),
+  );
+}
+
 /** Resolves once the last played book is loaded at its saved position. */
 export async function startPlayerService(
   context: ServiceContext,
 ): Promise<PlayerService> {
-  const { database, logger, store } = context;
+  const { database, store } = context;
   const emitter = createEventEmitter<PlayerEvents>();
   const controller = createPlaybackController(context, emitter);
   const loader = createBookLoader(context, controller, emitter);
@@ -121,12 +133,7 @@ export async function startPlayerService(
   startRouteMonitoring(context, player, () => cancelPlayback("speakerLost"));
   startInterruptionHandling(context, controller);
   startRemoteControl(context, player);
-  player.addListener("started", ({ origin }) =>
-    logger.logEvent("playback.started", origin ?? "automatic"),
-  );
-  player.addListener("stopped", ({ reason }) =>
-    logger.logEvent("playback.stopped", reason),
-  );
+  startPlaybackLogging(context, player);
 
   // First in the queue, so a Play during a cold start waits for the saved position.
   await enqueueTask(async () => {

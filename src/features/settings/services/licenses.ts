@@ -17,30 +17,37 @@ const LEADING_NAMES_BY_PACKAGE: Partial<Record<string, string>> = {
   "@expo-google-fonts/literata": "Literata",
 };
 
-export function listLicenses(): LicenseEntry[] {
-  const ffmpegNotice = i18n.t("settings:licenses.ffmpegNotice", {
-    returnObjects: true,
-  });
-  const leadingEntries: LicenseEntry[] = [];
-  const otherEntries: LicenseEntry[] = [];
+type IndexedPackage = (typeof licenseIndex.packages)[number];
 
-  for (const {
-    name,
+function isLeadingPackage({ name }: IndexedPackage): boolean {
+  return name in LEADING_NAMES_BY_PACKAGE;
+}
+
+function buildEntry({
+  name,
+  license,
+  url,
+  paragraphIndexes,
+}: IndexedPackage): LicenseEntry {
+  const notice =
+    name === "FFmpeg"
+      ? i18n.t("settings:licenses.ffmpegNotice", { returnObjects: true })
+      : [];
+  return {
+    name: LEADING_NAMES_BY_PACKAGE[name] ?? name,
     license,
     url,
-    paragraphIndexes,
-  } of licenseIndex.packages) {
-    const leadingName = LEADING_NAMES_BY_PACKAGE[name];
-    const paragraphs = paragraphIndexes.map(
-      (index) => licenseIndex.paragraphs[index],
-    );
-    (leadingName ? leadingEntries : otherEntries).push({
-      name: leadingName ?? name,
-      license,
-      url,
-      paragraphs:
-        name === "FFmpeg" ? [...ffmpegNotice, ...paragraphs] : paragraphs,
-    });
-  }
-  return [...leadingEntries, ...otherEntries];
+    paragraphs: [
+      ...notice,
+      ...paragraphIndexes.map((index) => licenseIndex.paragraphs[index]),
+    ],
+  };
+}
+
+export function listLicenses(): LicenseEntry[] {
+  const { packages } = licenseIndex;
+  return [
+    ...packages.filter(isLeadingPackage),
+    ...packages.filter((entry) => !isLeadingPackage(entry)),
+  ].map(buildEntry);
 }
