@@ -5,10 +5,13 @@ import fc from "fast-check";
 import { launchBedtimeApp } from "../support/nightScenarios";
 import { flushPromises } from "../support/testPlatform";
 import { ListenerSimulation } from "./ListenerSimulation";
+import {
+  expectNoLoggedFailure,
+  RUN_PARAMETERS,
+  TIMEOUT_MS,
+} from "./sequenceChecks";
 
-const { SEQUENCE_COUNT = "100", SEQUENCE_SEED = "1" } = process.env;
 const LONGEST_FADE_SEC = 20;
-const TIMEOUT_MS = 3_600_000;
 
 /** An action is the name of a ListenerSimulation method and its argument. */
 function defineAction(weight, methodName, argument = fc.constant(undefined)) {
@@ -95,11 +98,7 @@ async function runSequence(actions) {
     ...listener.requestedNightDates,
   ]);
   expect(listener.startGains.filter((gain) => gain !== 1)).toEqual([]);
-  expect(
-    selectRows(
-      "SELECT * FROM logEntries WHERE event LIKE '%failed' AND event <> 'playback.activationFailed'",
-    ),
-  ).toEqual([]);
+  expectNoLoggedFailure(listener.app);
   closeConnection();
 }
 
@@ -111,10 +110,7 @@ test(
         fc.array(actionArbitrary, { maxLength: 40, size: "max" }),
         runSequence,
       ),
-      {
-        numRuns: Number(SEQUENCE_COUNT),
-        seed: Number(SEQUENCE_SEED),
-      },
+      RUN_PARAMETERS,
     ),
   TIMEOUT_MS,
 );

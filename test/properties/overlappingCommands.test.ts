@@ -12,9 +12,11 @@ import { deferPlatformCalls } from "../support/latency";
 import { addPastNight, getLatestNight } from "../support/nightScenarios";
 import { addBook, getToast, launchApp } from "../support/testApp";
 import { createTestPlatform, flushPromises } from "../support/testPlatform";
-
-const { SEQUENCE_COUNT = "100", SEQUENCE_SEED = "1" } = process.env;
-const TIMEOUT_MS = 3_600_000;
+import {
+  expectNoLoggedFailure,
+  RUN_PARAMETERS,
+  TIMEOUT_MS,
+} from "./sequenceChecks";
 
 const PLAYING_ACTIONS = {
   startPlayback: ({ player }) => player.startPlayback(),
@@ -135,11 +137,7 @@ async function runSequence(steps) {
 
   await verifySettledPlayer(app);
   await verifySettledNight(app);
-  expect(
-    platform.database.selectRows(
-      "SELECT event FROM logEntries WHERE event LIKE '%failed' AND event <> 'playback.activationFailed'",
-    ),
-  ).toEqual([]);
+  expectNoLoggedFailure(app);
   platform.database.closeConnection();
 }
 
@@ -151,7 +149,7 @@ test(
         fc.array(stepArbitrary, { maxLength: 20, size: "max" }),
         runSequence,
       ),
-      { numRuns: Number(SEQUENCE_COUNT), seed: Number(SEQUENCE_SEED) },
+      RUN_PARAMETERS,
     ),
   TIMEOUT_MS,
 );

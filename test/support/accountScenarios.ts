@@ -1,8 +1,9 @@
 import { signInTestAccount } from "../../dev/samples/testLogin";
 import { isPremiumAtom } from "../../src/atoms/premiumAtoms";
-import { MS_PER_DAY } from "../../src/core/time/constants";
+import { HOURS_PER_DAY } from "../../src/core/time/constants";
 import { isSignedInAtom } from "../../src/features/auth/atoms/authAtoms";
 import type { PlanId } from "../../src/models/Entitlement";
+import { shiftClock } from "./deviceEvents";
 import { launchApp, performAction, type TestApp } from "./testApp";
 import { createTestPlatform } from "./testPlatform";
 
@@ -26,10 +27,8 @@ export function relaunchOffline(app: TestApp) {
 }
 
 /** Jumps ahead, as a suspended app sees it. */
-export function skipDays({ platform: { clock } }: TestApp, days: number) {
-  return performAction(() =>
-    clock.setTime(clock.getTimeMs() + days * MS_PER_DAY),
-  );
+export function skipDays(app: TestApp, days: number) {
+  return shiftClock(app, days * HOURS_PER_DAY);
 }
 
 export function isSignedIn({ context }: TestApp) {

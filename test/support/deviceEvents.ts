@@ -1,3 +1,4 @@
+import type { RemoteCommand } from "../../src/core/platform/AudioSession";
 import { MS_PER_HOUR } from "../../src/core/time/constants";
 import { launchApp, performAction, type TestApp } from "./testApp";
 import { createTestPlatform, type DeviceState } from "./testPlatform";
@@ -29,4 +30,18 @@ export function relaunchWithRemotePlay(app: TestApp, changes?: DeviceState) {
     platform.audioSession.emitEvent("remoteCommand", { type: "play" });
   });
   return launchApp(platform);
+}
+
+/** Sends `command` as the lock screen or a headset does. */
+export function sendRemoteCommand(
+  { platform }: TestApp,
+  command: RemoteCommand,
+) {
+  return performAction(() =>
+    platform.audioSession.emitEvent("remoteCommand", command),
+  );
+}
+
+export function setOnline({ platform }: TestApp, isOnline: boolean) {
+  return performAction(() => platform.networkMonitor.setOnline(isOnline));
 }

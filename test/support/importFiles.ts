@@ -2,6 +2,7 @@ import type { SelectedFile } from "../../dev/fakes/fakeDocumentPicker";
 import { listChapters } from "../../src/core/database/repositories/chapterRepository";
 import { listLibraryBooks } from "../../src/core/database/repositories/libraryRepository";
 import { readAudioFixture } from "./audioFixtures";
+import { createBarrier } from "./latency";
 import { performAction, type TestApp } from "./testApp";
 
 export function selectFixture(fixtureName: string, name = fixtureName) {
@@ -25,16 +26,16 @@ export async function startBlockedImport(
 ) {
   const { fileSystem } = app.platform;
   const { copyPickedFile } = fileSystem;
+  const { barrier, releaseBarrier } = createBarrier();
   let copyCount = 0;
-  let unblockCopy: () => void;
   fileSystem.copyPickedFile = async (...parameters) => {
     await copyPickedFile(...parameters);
     if (copyCount++ === copyIndex) {
-      await new Promise<void>((resolve) => (unblockCopy = resolve));
+      await barrier;
     }
   };
   await performAction(() => void importFiles(app, files));
-  return () => performAction(unblockCopy);
+  return releaseBarrier;
 }
 
 export async function listStoredBooks({ context: { database } }: TestApp) {

@@ -1,7 +1,8 @@
 import { performAction, type TestApp } from "./testApp";
 import type { TestPlatform } from "./testPlatform";
 
-function createBarrier() {
+/** Returns a promise that stays pending until `releaseBarrier` is called. */
+export function createBarrier() {
   let resolveBarrier: () => void;
   const barrier = new Promise<void>((resolve) => {
     resolveBarrier = resolve;

@@ -1,6 +1,7 @@
 import { buildCatalogBook } from "../../../../dev/samples/catalogBookBuilder";
 import { RESERVED_BYTES } from "../../../../src/core/freeSpace";
 import { DiskFullError } from "../../../../src/core/platform/FileSystem";
+import { setOnline, shiftClock } from "../../../support/deviceEvents";
 import {
   advanceThroughRetries,
   ERROR_PAGE,
@@ -15,12 +16,7 @@ import {
   launchApp,
   performAction,
   relaunchApp,
-  type TestApp,
 } from "../../../support/testApp";
-
-function setOnline(app: TestApp, isOnline: boolean) {
-  return performAction(() => app.platform.networkMonitor.setOnline(isOnline));
-}
 
 function launchWithMissingSection() {
   return launchDownloadingApp(
@@ -79,9 +75,8 @@ describe("a failing section", () => {
 
   it("is retried when the clock is set back", async () => {
     const app = await launchWithMissingSection();
-    const { clock } = app.platform;
 
-    await performAction(() => clock.setTime(clock.getTimeMs() - 3_600_000));
+    await shiftClock(app, -1);
 
     expect(app.getRequestedIndexes()).toHaveLength(2);
   });

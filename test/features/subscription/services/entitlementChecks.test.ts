@@ -8,6 +8,7 @@ import {
   relaunchOffline,
   skipDays,
 } from "../../../support/accountScenarios";
+import { setOnline } from "../../../support/deviceEvents";
 import {
   advanceSeconds,
   launchApp,
@@ -31,7 +32,7 @@ test("signing in restores the account's Premium", async () => {
 test("Premium returns with the connection after more than 7 days offline", async () => {
   const app = await relaunchOffline(await launchSubscribedApp());
   await skipDays(app, 8);
-  await performAction(() => app.platform.networkMonitor.setOnline(true));
+  await setOnline(app, true);
   expect(isPremium(app)).toBe(true);
 });
 

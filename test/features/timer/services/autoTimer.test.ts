@@ -1,6 +1,9 @@
 import { updateSettings } from "../../../../src/atoms/settingsAtoms";
 import { MS_PER_MINUTE } from "../../../../src/core/time/constants";
-import { relaunchWithRemotePlay } from "../../../support/deviceEvents";
+import {
+  relaunchWithRemotePlay,
+  sendRemoteCommand,
+} from "../../../support/deviceEvents";
 import {
   advanceMinutes,
   launchPlayingApp,
@@ -47,9 +50,7 @@ test.each(["06:00", "20:59"])("Play at %s starts no timer", async (time) => {
 
 test("Play from a headset starts the timer", async () => {
   const app = await launchPausedAt("23:00");
-  await performAction(() =>
-    app.platform.audioSession.emitEvent("remoteCommand", { type: "play" }),
-  );
+  await sendRemoteCommand(app, { type: "play" });
   expect(app.timer.getTimer().selection).toEqual(LAST_TIMER);
 });
 

@@ -1,16 +1,7 @@
 import { BLUETOOTH_ROUTE } from "../../../../../dev/fakes/fakeAudioSession";
 import { updateSettings } from "../../../../../src/atoms/settingsAtoms";
-import {
-  advanceSeconds,
-  launchPlayingApp,
-  performAction,
-} from "../../../../support/testApp";
-
-function sendCommand({ platform }, command) {
-  return performAction(() =>
-    platform.audioSession.emitEvent("remoteCommand", command),
-  );
-}
+import { sendRemoteCommand } from "../../../../support/deviceEvents";
+import { advanceSeconds, launchPlayingApp } from "../../../../support/testApp";
 
 test.each([
   ["nextTrack", 115],
@@ -20,19 +11,19 @@ test.each([
 ])("%s skips by the configured length", async (type, expectedPositionSec) => {
   const app = await launchPlayingApp({ positionSec: 100 });
   await updateSettings(app.context, { skipSec: 15 });
-  await sendCommand(app, { type });
+  await sendRemoteCommand(app, { type });
   expect(app.player.getPositionSec()).toBe(expectedPositionSec);
 });
 
 test("the lock screen's scrubber seeks within the chapter", async () => {
   const app = await launchPlayingApp({ positionSec: 4000 });
-  await sendCommand(app, { type: "seek", chapterPositionSec: 60 });
+  await sendRemoteCommand(app, { type: "seek", chapterPositionSec: 60 });
   expect(app.player.getPositionSec()).toBe(3660);
 });
 
 test("a single-button headset pauses a playing book", async () => {
   const app = await launchPlayingApp();
-  await sendCommand(app, { type: "togglePlayPause" });
+  await sendRemoteCommand(app, { type: "togglePlayPause" });
   expect(app.platform.audioEngine.isPlaying()).toBe(false);
 });
 
@@ -51,8 +42,6 @@ test("a Play that precedes the report of its speaker's connection is ignored", a
   const { audioEngine, audioSession } = app.platform;
   await app.player.pausePlayback();
   jest.spyOn(audioSession, "getCurrentRoute").mockReturnValue(BLUETOOTH_ROUTE);
-  await performAction(() =>
-    audioSession.emitEvent("remoteCommand", { type: "play" }),
-  );
+  await sendRemoteCommand(app, { type: "play" });
   expect(audioEngine.isPlaying()).toBe(false);
 });
