@@ -14,6 +14,6 @@ it.each(["mp3", "m4b", "aac", "flac", "wav", "ogg", "opus"])(
 
     const { durationSec } = await readAudioMetadata(fileSystem, fileName);
 
-    expect(durationSec).toBeGreaterThan(0);
+    expect(durationSec).toBeCloseTo(2, 0);
   },
 );

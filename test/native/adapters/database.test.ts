@@ -104,7 +104,11 @@ describe.each(OPERATING_SYSTEMS)("on %s", (system) => {
     );
 
     await expect(database.openConnection()).rejects.toThrow("Could not open");
-    await expect(database.openConnection()).resolves.toBeDefined();
+    const connection = await database.openConnection();
+
+    expect(await connection.executeSql("SELECT 1 AS value")).toEqual([
+      { value: 1 },
+    ]);
   });
 });
 

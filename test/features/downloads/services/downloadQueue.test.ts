@@ -67,7 +67,7 @@ describe("a download", () => {
     ]);
   });
 
-  it("estimates a section whose duration and size are unknown", async () => {
+  it("assumes 20 min at 64 kbit/s for a section of unknown duration and size", async () => {
     const [section] = buildCatalogBook().sections;
     const app = await launchDownloadingApp(
       { measuredDurationsSec: [30], stallingIndexes: [0] },
@@ -75,8 +75,8 @@ describe("a download", () => {
     );
 
     const book = await findBook(app.context.database, app.bookId);
-    expect(book?.durationSec).toBeGreaterThan(0);
-    expect(getBookDownload(app, app.bookId)?.totalBytes).toBeGreaterThan(0);
+    expect(book?.durationSec).toBe(1200);
+    expect(getBookDownload(app, app.bookId)?.totalBytes).toBe(9_600_000);
   });
 });
 

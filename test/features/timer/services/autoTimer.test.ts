@@ -59,7 +59,7 @@ test("follows the edited hours", async () => {
     autoTimerStartMinuteOfDay: 19 * 60,
   });
   await pressPlay(app);
-  expect(app.timer.getTimer()).not.toBeNull();
+  expect(app.timer.getTimer().selection).toEqual(LAST_TIMER);
 });
 
 test("each Play starts the full length again", async () => {
@@ -107,7 +107,7 @@ test("a night keeps the listener's timer", async () => {
   const app = await launchPausedAt("23:00");
   await app.timer.startTimer(LAST_TIMER);
   app.timer.setNightActive(true);
-  expect(app.timer.getTimer()).not.toBeNull();
+  expect(app.timer.getTimer().selection).toEqual(LAST_TIMER);
 });
 
 test("a night that the same Play resumes suppresses the timer", async () => {

@@ -118,13 +118,19 @@ describe("a free user's controls", () => {
     expect(getDisplay(app)?.timerRemainingMin).toBe(13);
   });
 
-  test("a chapter timer can be started and canceled", async () => {
+  test("a chapter timer can be started", async () => {
     const app = await launchPlayingApp();
 
     await sendCommands(app, { type: "startChapterTimer" });
     expect(app.timer.getTimer()?.selection.mode).toBe("endOfChapter");
+  });
+
+  test("a timer can be canceled", async () => {
+    const app = await launchPlayingApp();
+    await app.timer.startTimer({ mode: "endOfChapter" });
 
     await sendCommands(app, { type: "cancelTimer" });
+
     expect(app.timer.getTimer()).toBeNull();
   });
 
