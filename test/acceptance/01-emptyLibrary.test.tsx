@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp";
 import { launchApp } from "../support/testApp";
 
-it("shows the empty state with Import and Discover on a fresh install", async () => {
+test("shows the empty state with Import and Discover on a fresh install", async () => {
   await renderApp(await launchApp());
 
   expect(screen.getByRole("heading", { name: "No books yet" })).toBeVisible();

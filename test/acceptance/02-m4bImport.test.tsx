@@ -8,7 +8,7 @@ import { launchApp } from "../support/testApp";
 /** 24 s of audio after the encoder's priming frame of 0.128 s. */
 const FILE_DURATION_SEC = 24.128;
 
-it("imports an M4B with 12 markers as one book whose 12 chapters sum to the file's length", async () => {
+test("imports an M4B with 12 markers as one book whose 12 chapters sum to the file's length", async () => {
   const app = await launchApp();
   app.platform.selectFiles.mockResolvedValueOnce([
     selectFixture("twelve-chapters.m4b"),

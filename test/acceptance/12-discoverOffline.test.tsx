@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { launchDownloadingApp } from "../support/downloads";
 import { openTab, pressControl, renderApp } from "../support/renderApp";
 
-it("shows the offline banner in Discover while Library still plays a downloaded book", async () => {
+test("shows the offline banner in Discover while Library still plays a downloaded book", async () => {
   const app = await launchDownloadingApp();
   app.platform.networkMonitor.setOnline(false);
   await renderApp(app);

@@ -18,7 +18,7 @@ function readFixtureMetadata(fixtureName: string) {
   return readAudioMetadata(storeContent(readAudioFixture(fixtureName)), PATH);
 }
 
-it.each([
+test.each([
   ["untagged.mp3", "mp3"],
   ["untagged.m4b", "m4a"],
   ["mp3-codec.m4b", "m4a"],
@@ -31,7 +31,7 @@ it.each([
   expect(await readFixtureMetadata(fixtureName)).toMatchObject({ extension });
 });
 
-it("reads the tags", async () => {
+test("reads the tags", async () => {
   expect(await readFixtureMetadata("album-track-2.mp3")).toMatchObject({
     title: "Tale 2",
     album: "River Tales",
@@ -42,13 +42,13 @@ it("reads the tags", async () => {
   });
 });
 
-it("reads the markers in seconds", async () => {
+test("reads the markers in seconds", async () => {
   const { markers } = await readFixtureMetadata("twelve-chapters.m4b");
 
   expect(markers.at(-1)).toEqual({ title: "Night 12", startSec: 22 });
 });
 
-it("accepts a stream whose last frame is truncated", async () => {
+test("accepts a stream whose last frame is truncated", async () => {
   const content = readAudioFixture("untagged.aac").slice(0, -10);
 
   const { durationSec } = await readAudioMetadata(storeContent(content), PATH);
@@ -56,13 +56,13 @@ it("accepts a stream whose last frame is truncated", async () => {
   expect(durationSec).toBeCloseTo(2, 0);
 });
 
-it("reads the cover", async () => {
+test("reads the cover", async () => {
   const { cover } = await readFixtureMetadata("twelve-chapters.m4b");
 
   expect(cover?.extension).toBe("jpeg");
 });
 
-it.each([
+test.each([
   ["WMA", readAudioFixture("untagged.wma")],
   ["an encrypted M4B", readAudioFixture("encrypted.m4b")],
   ["a truncated M4B", readAudioFixture("twelve-chapters.m4b").slice(0, 4000)],
@@ -74,7 +74,7 @@ it.each([
   );
 });
 
-it.each(["twelve-chapters.m4b", "untagged.aac"])(
+test.each(["twelve-chapters.m4b", "untagged.aac"])(
   "rejects with the original error when the last read of %s fails",
   async (fixtureName) => {
     const fileSystem = storeContent(readAudioFixture(fixtureName));
@@ -103,13 +103,13 @@ describe("an irregular stream", () => {
     return readAudioMetadata(storeContent(Buffer.concat(parts)), PATH);
   }
 
-  it("has the duration of all the files that were concatenated into it", async () => {
+  test("has the duration of all the files that were concatenated into it", async () => {
     const { durationSec } = await readJoinedContent(MP3, MP3, NOISE, MP3);
 
     expect(durationSec).toBeCloseTo(3 * MP3_DURATION_SEC, 0);
   });
 
-  it("keeps the tags of the first concatenated file", async () => {
+  test("keeps the tags of the first concatenated file", async () => {
     const metadata = await readJoinedContent(
       readAudioFixture("album-track-1.mp3"),
       readAudioFixture("album-track-2.mp3"),
@@ -118,7 +118,7 @@ describe("an irregular stream", () => {
     expect(metadata.title).toBe("Tale 1");
   });
 
-  it.each([
+  test.each([
     ["starts inside a frame", [FRAMES.slice(20)]],
     ["starts with zero padding", [new Uint8Array(3000), FRAMES]],
     ["ends with zero padding", [MP3, new Uint8Array(50_000)]],
@@ -129,7 +129,7 @@ describe("an irregular stream", () => {
     expect(durationSec).toBeCloseTo(MP3_DURATION_SEC, 0);
   });
 
-  it.each(["headerless-vbr.mp3", "untagged.aac"])(
+  test.each(["headerless-vbr.mp3", "untagged.aac"])(
     "is measured across damaged data in %s",
     async (fixtureName) => {
       const part = readAudioFixture(fixtureName);
@@ -141,14 +141,14 @@ describe("an irregular stream", () => {
     },
   );
 
-  it("is rejected inside an uncompressed ZIP archive", async () => {
+  test("is rejected inside an uncompressed ZIP archive", async () => {
     await expect(
       readJoinedContent(Buffer.from("PK\x03\x04"), MP3),
     ).rejects.toThrow(UnreadableAudioError);
   });
 });
 
-it("ignores a cover above the size limit and keeps the audio", async () => {
+test("ignores a cover above the size limit and keeps the audio", async () => {
   const flac = readAudioFixture("untagged.flac");
   const streamInfoEnd = 42;
   const picture = Buffer.alloc(45 + MAX_COVER_BYTES + 1);

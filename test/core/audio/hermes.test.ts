@@ -4,7 +4,7 @@ import { createFakeFileSystem } from "../../../dev/fakes/fakeFileSystem";
 import { readAudioMetadata } from "../../../src/core/audio/audioMetadata";
 import { readAudioFixture } from "../../support/audioFixtures";
 
-it.each(["mp3", "m4b", "aac", "flac", "wav", "ogg", "opus"])(
+test.each(["mp3", "m4b", "aac", "flac", "wav", "ogg", "opus"])(
   "reads a .%s file without the globals that Hermes lacks",
   async (extension) => {
     const fileName = `untagged.${extension}`;

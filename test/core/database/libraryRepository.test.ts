@@ -1,7 +1,7 @@
 import { listLibraryBooks } from "../../../src/core/database/repositories/libraryRepository";
 import { addBook, launchApp } from "../../support/testApp";
 
-it("lists the last played book first, and a new book by the time it was added", async () => {
+test("lists the last played book first, and a new book by the time it was added", async () => {
   const app = await launchApp();
   await addBook(app, { title: "Old", lastPlayedAt: "2027-01-02T00:00:00Z" });
   await addBook(app, { title: "Latest", lastPlayedAt: "2027-01-06T00:00:00Z" });
@@ -14,7 +14,7 @@ it("lists the last played book first, and a new book by the time it was added", 
   ]);
 });
 
-it("reads a page through the index, without sorting every book", async () => {
+test("reads a page through the index, without sorting every book", async () => {
   const { database } = (await launchApp()).context;
 
   const queryPlan = await listLibraryBooks(

@@ -17,7 +17,7 @@ async function launchWithCanceledDownload(stallingIndexes: number[]) {
 }
 
 describe("cancelDownload", () => {
-  it("keeps the finished sections and no partial file", async () => {
+  test("keeps the finished sections and no partial file", async () => {
     const app = await launchWithCanceledDownload([1, 2]);
 
     expect(getBookDownload(app, app.bookId)).toMatchObject({
@@ -28,7 +28,7 @@ describe("cancelDownload", () => {
     expectConsistentStorage(app);
   });
 
-  it("removes a book that has no section yet", async () => {
+  test("removes a book that has no section yet", async () => {
     const app = await launchWithCanceledDownload([0, 1]);
 
     expect(await findBook(app.context.database, app.bookId)).toBeNull();
@@ -36,13 +36,13 @@ describe("cancelDownload", () => {
     expectConsistentStorage(app);
   });
 
-  it("holds across a launch", async () => {
+  test("holds across a launch", async () => {
     const app = await relaunchApp(await launchWithCanceledDownload([1, 2]));
 
     expect(app.platform.fileDownloader.requestedUrls).toEqual([]);
   });
 
-  it("is reversed by retryDownload", async () => {
+  test("is reversed by retryDownload", async () => {
     const app = await launchWithCanceledDownload([1, 2]);
     hostBookFiles(app, app.catalogBook);
 
@@ -53,7 +53,7 @@ describe("cancelDownload", () => {
 });
 
 describe("discardDownload", () => {
-  it("ends every transfer before the book is deleted", async () => {
+  test("ends every transfer before the book is deleted", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0, 1] });
 
     await app.downloads.discardDownload(app.bookId, async () => {
@@ -65,7 +65,7 @@ describe("discardDownload", () => {
     expect(app.getRequestedIndexes()).toEqual([0, 1]);
   });
 
-  it("continues the download when the deletion fails", async () => {
+  test("continues the download when the deletion fails", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0, 1] });
 
     await performAction(() =>

@@ -26,7 +26,7 @@ function launchWithMissingSection() {
 }
 
 describe("a failing section", () => {
-  it("is retried 3 times, after 2, 8 and 30 s", async () => {
+  test("is retried 3 times, after 2, 8 and 30 s", async () => {
     const app = await launchWithMissingSection();
     const retryTimesSec = [];
 
@@ -40,7 +40,7 @@ describe("a failing section", () => {
     expect(retryTimesSec).toEqual([2, 10, 40]);
   });
 
-  it("becomes failed after its retries, while the others finish", async () => {
+  test("becomes failed after its retries, while the others finish", async () => {
     const app = await launchDownloadingApp({ sectionBodies: { 1: null } });
 
     await advanceThroughRetries(app);
@@ -52,7 +52,7 @@ describe("a failing section", () => {
     });
   });
 
-  it("gets 3 more retries from Retry", async () => {
+  test("gets 3 more retries from Retry", async () => {
     const app = await launchWithMissingSection();
     await advanceThroughRetries(app);
 
@@ -62,7 +62,7 @@ describe("a failing section", () => {
     expect(app.getRequestedIndexes()).toHaveLength(8);
   });
 
-  it("gets its retries back when the app returns to the foreground", async () => {
+  test("gets its retries back when the app returns to the foreground", async () => {
     const app = await launchWithMissingSection();
     app.platform.appLifecycle.setForeground(false);
     await advanceSeconds(app, 20);
@@ -73,7 +73,7 @@ describe("a failing section", () => {
     expect(getBookDownload(app, app.bookId)?.error).toBeNull();
   });
 
-  it("is retried when the clock is set back", async () => {
+  test("is retried when the clock is set back", async () => {
     const app = await launchWithMissingSection();
 
     await shiftClock(app, -1);
@@ -81,7 +81,7 @@ describe("a failing section", () => {
     expect(app.getRequestedIndexes()).toHaveLength(2);
   });
 
-  it("is never saved as a chapter when it is an error page", async () => {
+  test("is never saved as a chapter when it is an error page", async () => {
     const app = await launchDownloadingApp({
       sectionBodies: { 0: ERROR_PAGE },
     });
@@ -92,7 +92,7 @@ describe("a failing section", () => {
     expectConsistentStorage(app);
   });
 
-  it("leaves no partial file when its connection drops", async () => {
+  test("leaves no partial file when its connection drops", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0] });
 
     await app.dropSection(0);
@@ -102,7 +102,7 @@ describe("a failing section", () => {
 });
 
 describe("time offline", () => {
-  it("starts no transfer, and the download continues afterwards", async () => {
+  test("starts no transfer, and the download continues afterwards", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0, 1] });
 
     await setOnline(app, false);
@@ -114,7 +114,7 @@ describe("time offline", () => {
     expect(getBookDownload(app, app.bookId)).toBeNull();
   });
 
-  it("does not use up the retries, also when a transfer fails before the outage is reported", async () => {
+  test("does not use up the retries, also when a transfer fails before the outage is reported", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0] });
 
     for (let outageCount = 0; outageCount < 5; outageCount++) {
@@ -129,7 +129,7 @@ describe("time offline", () => {
 });
 
 describe("free space", () => {
-  it("is checked before a book is added", async () => {
+  test("is checked before a book is added", async () => {
     const app = await launchApp();
     const catalogBook = buildCatalogBook();
     app.platform.fileSystem.setFreeBytes(
@@ -144,7 +144,7 @@ describe("free space", () => {
     );
   });
 
-  it("must also hold the books that are already queued", async () => {
+  test("must also hold the books that are already queued", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0, 1] });
     const secondBook = buildCatalogBook({ id: "2" });
     app.platform.fileSystem.setFreeBytes(RESERVED_BYTES + secondBook.sizeBytes);
@@ -154,7 +154,7 @@ describe("free space", () => {
     );
   });
 
-  it("fails the remaining sections at once when it runs out midway", async () => {
+  test("fails the remaining sections at once when it runs out midway", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
     app.platform.fileSystem.setFreeBytes(0);
 
@@ -171,7 +171,7 @@ describe("free space", () => {
 });
 
 describe("a launch", () => {
-  it("queues only the unfinished sections again", async () => {
+  test("queues only the unfinished sections again", async () => {
     const previousApp = await launchDownloadingApp({ stallingIndexes: [1, 2] });
     const { catalogBook, bookId } = previousApp;
 
@@ -185,7 +185,7 @@ describe("a launch", () => {
     );
   });
 
-  it("deletes a partial file that no transfer will replace", async () => {
+  test("deletes a partial file that no transfer will replace", async () => {
     const previousApp = await launchDownloadingApp({ stallingIndexes: [1] });
     await previousApp.platform.fileSystem.moveFile(
       `books/${previousApp.bookId}/1.part`,
@@ -195,7 +195,7 @@ describe("a launch", () => {
     expectConsistentStorage(await relaunchApp(previousApp));
   });
 
-  it("leaves a failed section failed until Retry", async () => {
+  test("leaves a failed section failed until Retry", async () => {
     const previousApp = await launchWithMissingSection();
     const { catalogBook, bookId } = previousApp;
     await advanceThroughRetries(previousApp);

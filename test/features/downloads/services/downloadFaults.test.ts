@@ -11,7 +11,7 @@ import {
 } from "../../../support/faultInjection";
 
 describe.each(FAULT_MODES)("a fault of mode %s at any write", (mode) => {
-  it("leaves a download consistent and able to finish", async () => {
+  test("leaves a download consistent and able to finish", async () => {
     const catalogBook = buildCatalogBook({ sectionDurationsSec: [3, 3] });
 
     const writeCount = await injectFaultAtEachWrite(mode, {
@@ -31,7 +31,7 @@ describe.each(FAULT_MODES)("a fault of mode %s at any write", (mode) => {
     expect(writeCount).toBeGreaterThan(20);
   });
 
-  it.each([
+  test.each([
     ["no finished section", [0, 1]],
     ["a finished section", [1, 2]],
   ])("leaves a cancellation with %s consistent", async (_, stallingIndexes) => {

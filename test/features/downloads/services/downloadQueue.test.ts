@@ -20,7 +20,7 @@ import {
 } from "../../../support/testApp";
 
 describe("a download", () => {
-  it.each(["librivox", "archive"] as const)(
+  test.each(["librivox", "archive"] as const)(
     "adds the book to the library with source %s",
     async (source) => {
       const app = await launchDownloadingApp({}, { source });
@@ -36,7 +36,7 @@ describe("a download", () => {
     },
   );
 
-  it("adds the book once when it is requested twice", async () => {
+  test("adds the book once when it is requested twice", async () => {
     const app = await launchApp();
     const downloadBook = () => app.downloads.downloadBook(buildCatalogBook());
 
@@ -47,7 +47,7 @@ describe("a download", () => {
     ).toHaveLength(1);
   });
 
-  it("names a file by its content, not by its URL", async () => {
+  test("names a file by its content, not by its URL", async () => {
     const app = await launchDownloadingApp({
       sectionBodies: { 0: readAudioFixture("untagged.ogg") },
     });
@@ -56,7 +56,7 @@ describe("a download", () => {
     expect(chapter.filePath).toBe(`books/${app.bookId}/0.ogg`);
   });
 
-  it("writes to a temporary name in the book's directory", async () => {
+  test("writes to a temporary name in the book's directory", async () => {
     const app = await launchDownloadingApp(
       { stallingIndexes: [0], coverBody: null },
       { sectionDurationsSec: [60] },
@@ -67,7 +67,7 @@ describe("a download", () => {
     ]);
   });
 
-  it("assumes 20 min at 64 kbit/s for a section of unknown duration and size", async () => {
+  test("assumes 20 min at 64 kbit/s for a section of unknown duration and size", async () => {
     const [section] = buildCatalogBook().sections;
     const app = await launchDownloadingApp(
       { measuredDurationsSec: [30], stallingIndexes: [0] },
@@ -83,7 +83,7 @@ describe("a download", () => {
 describe("the queue", () => {
   const ALL_STALLING = { stallingIndexes: [0, 1, 2, 3] };
 
-  it("downloads sections in order, two at a time", async () => {
+  test("downloads sections in order, two at a time", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
     expect(app.getRequestedIndexes()).toEqual([0, 1]);
 
@@ -92,7 +92,7 @@ describe("the queue", () => {
     expect(app.getRequestedIndexes()).toEqual([0, 1, 2]);
   });
 
-  it("starts a second book only when the first leaves a slot free", async () => {
+  test("starts a second book only when the first leaves a slot free", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [2, 3] });
     const secondBook = await startDownload(app, ALL_STALLING, { id: "2" });
     expect(secondBook.getRequestedIndexes()).toEqual([]);
@@ -102,7 +102,7 @@ describe("the queue", () => {
     expect(secondBook.getRequestedIndexes()).toEqual([0]);
   });
 
-  it("gives the next free slot to the book in the player", async () => {
+  test("gives the next free slot to the book in the player", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
     const secondBook = await startDownload(app, ALL_STALLING, { id: "2" });
     await app.player.playBook(secondBook.bookId);
@@ -112,7 +112,7 @@ describe("the queue", () => {
     expect(secondBook.getRequestedIndexes()).toEqual([0]);
   });
 
-  it("publishes the bytes of finished and running sections", async () => {
+  test("publishes the bytes of finished and running sections", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
 
     await advanceSeconds(app, 1);
@@ -126,7 +126,7 @@ describe("the queue", () => {
     );
   });
 
-  it("keeps byte progress out of the state that lists render", async () => {
+  test("keeps byte progress out of the state that lists render", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
     const download = getBookDownload(app, app.bookId);
 
@@ -135,7 +135,7 @@ describe("the queue", () => {
     expect(getBookDownload(app, app.bookId)).toBe(download);
   });
 
-  it("commits no byte progress to the database", async () => {
+  test("commits no byte progress to the database", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
     app.platform.onCommit.mockClear();
 
@@ -144,7 +144,7 @@ describe("the queue", () => {
     expect(app.platform.onCommit).not.toHaveBeenCalled();
   });
 
-  it("publishes no byte progress in the background", async () => {
+  test("publishes no byte progress in the background", async () => {
     const app = await launchDownloadingApp(ALL_STALLING);
     const receivedBytes = app.context.store.get(receivedBytesAtom);
 
@@ -154,7 +154,7 @@ describe("the queue", () => {
     expect(app.context.store.get(receivedBytesAtom)).toBe(receivedBytes);
   });
 
-  it("retries and continues in the background", async () => {
+  test("retries and continues in the background", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [0] });
     app.platform.appLifecycle.setForeground(false);
 
@@ -167,7 +167,7 @@ describe("the queue", () => {
 });
 
 describe("playback during a download", () => {
-  it("starts once the first section is downloaded", async () => {
+  test("starts once the first section is downloaded", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
 
     await performAction(() => app.player.playBook(app.bookId));
@@ -175,7 +175,7 @@ describe("playback during a download", () => {
     expect(app.platform.audioEngine.isPlaying()).toBe(true);
   });
 
-  it("waits at a missing section and continues when it arrives", async () => {
+  test("waits at a missing section and continues when it arrives", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
     await app.player.playBook(app.bookId);
     await advanceSeconds(app, 65);
@@ -189,14 +189,14 @@ describe("playback during a download", () => {
 });
 
 describe("the cover", () => {
-  it("is stored with the book", async () => {
+  test("is stored with the book", async () => {
     const app = await launchDownloadingApp();
 
     const book = await findBook(app.context.database, app.bookId);
     expect(book?.coverPath).toBe(`books/${app.bookId}/cover.jpg`);
   });
 
-  it.each([
+  test.each([
     ["is missing", null],
     ["is an error page", ERROR_PAGE],
   ])("does not fail the book when it %s", async (_, coverBody) => {

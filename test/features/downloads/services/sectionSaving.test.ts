@@ -80,7 +80,7 @@ function expectRemappedPositions(app: TestApp) {
 }
 
 describe("a measured duration", () => {
-  it("replaces the catalog's", async () => {
+  test("replaces the catalog's", async () => {
     const app = await playSecondSection(await launchApp());
 
     await app.finishSection(0);
@@ -96,7 +96,7 @@ describe("a measured duration", () => {
     });
   });
 
-  it("keeps the stored positions of the loaded book on the same audio", async () => {
+  test("keeps the stored positions of the loaded book on the same audio", async () => {
     const app = await playSecondSection(await launchApp());
 
     await app.finishSection(0);
@@ -104,7 +104,7 @@ describe("a measured duration", () => {
     expectRemappedPositions(app);
   });
 
-  it("keeps the stored positions of an unloaded book on the same audio", async () => {
+  test("keeps the stored positions of an unloaded book on the same audio", async () => {
     const app = await playSecondSection(await launchApp());
     await app.player.unloadBook(app.bookId);
 
@@ -113,7 +113,7 @@ describe("a measured duration", () => {
     expectRemappedPositions(app);
   });
 
-  it("does not disturb the audio that is playing", async () => {
+  test("does not disturb the audio that is playing", async () => {
     const app = await playSecondSection(await launchApp());
 
     await app.finishSection(0);
@@ -123,7 +123,7 @@ describe("a measured duration", () => {
     expect(app.player.getPositionSec()).toBe(REMAPPED_POSITION_SEC + 1);
   });
 
-  it("moves a bookmark that was added between the commit and the player's reload", async () => {
+  test("moves a bookmark that was added between the commit and the player's reload", async () => {
     const app = await playSecondSection(await launchApp());
     runDuringCommit(app, () => addBookmark(app, "second"));
 
@@ -135,7 +135,7 @@ describe("a measured duration", () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ["is paused", (app) => app.player.pausePlayback()],
     ["is unloaded", (app) => app.player.unloadBook(app.bookId)],
     ["is replaced", (app, otherBookId) => app.player.loadBook(otherBookId)],
@@ -152,7 +152,7 @@ describe("a measured duration", () => {
     },
   );
 
-  it("moves the positions once when the book is opened during the commit", async () => {
+  test("moves the positions once when the book is opened during the commit", async () => {
     const app = await playSecondSection(await launchApp());
     await performAction(() => app.player.unloadBook(app.bookId));
     runDuringCommit(app, () => app.player.playBook(app.bookId));
@@ -164,7 +164,7 @@ describe("a measured duration", () => {
     );
   });
 
-  it("is applied to every position column of the schema", async () => {
+  test("is applied to every position column of the schema", async () => {
     const { platform } = await launchApp();
 
     const schemaColumns = platform.database.selectRows(
@@ -176,7 +176,7 @@ describe("a measured duration", () => {
     expect(new Set(POSITION_COLUMNS)).toEqual(new Set(schemaColumns));
   });
 
-  it.each(FAULT_MODES)(
+  test.each(FAULT_MODES)(
     "moves each position exactly once after a fault of mode %s at any write",
     async (mode) => {
       const writeCount = await injectFaultAtEachWrite(mode, {
@@ -199,7 +199,7 @@ describe("a measured duration", () => {
 
 describe("a measured duration during a night", () => {
   /** The onset is 10 min after the start, and the auto-pause 10 min 20 s after that. */
-  it.each([
+  test.each([
     ["between the onset and its detection", 15],
     ["after the auto-pause", 22],
   ])("moves the night's positions when it arrives %s", async (_, minutes) => {

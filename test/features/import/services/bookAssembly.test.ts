@@ -21,7 +21,7 @@ function assembleMarkers(...markers: [title: string, startSec: number][]) {
 }
 
 describe("title", () => {
-  it.each([
+  test.each([
     ["the album", { album: "Emma, Part 1", title: "Track", name: "a.mp3" }],
     ["the title tag without an album", { title: "Emma", name: "a.mp3" }],
     ["the file name without tags", { name: "Emma.mp3" }],
@@ -29,30 +29,30 @@ describe("title", () => {
     expect(assembleFiles(file).book.title).toBe("Emma");
   });
 
-  it("drops the numbering of several untagged files", () => {
+  test("drops the numbering of several untagged files", () => {
     expect(
       assembleFiles({ name: "Emma 01.mp3" }, { name: "Emma 02.mp3" }).book
         .title,
     ).toBe("Emma");
   });
 
-  it("keeps the number in the name of a single file", () => {
+  test("keeps the number in the name of a single file", () => {
     expect(assembleFiles({ name: "Catch-22.mp3" }).book.title).toBe("Catch-22");
   });
 
-  it("is cut to 200 whole characters", () => {
+  test("is cut to 200 whole characters", () => {
     expect(assembleFiles({ album: "🌙".repeat(300) }).book.title).toBe(
       "🌙".repeat(200),
     );
   });
 
-  it("is never empty", () => {
+  test("is never empty", () => {
     expect(assembleFiles({ name: " .mp3" }).book.title).toBe("Untitled book");
   });
 });
 
 describe("author", () => {
-  it.each([
+  test.each([
     ["the album artist", { albumArtist: "Austen", artist: "A reader" }],
     ["the artist without an album artist", { artist: "Austen" }],
     [
@@ -65,27 +65,27 @@ describe("author", () => {
 });
 
 describe("chapters", () => {
-  it("starts a file's first chapter at 0", () => {
+  test("starts a file's first chapter at 0", () => {
     expect(assembleMarkers(["One", 5], ["Two", 20])[0]).toMatchObject({
       fileStartSec: 0,
       durationSec: 20,
     });
   });
 
-  it("ends each chapter at the next marker, whatever their stored order", () => {
+  test("ends each chapter at the next marker, whatever their stored order", () => {
     expect(assembleMarkers(["Two", 20], ["One", 0])).toMatchObject([
       { title: "One", durationSec: 20 },
       { title: "Two", durationSec: 40 },
     ]);
   });
 
-  it("drops zero-length chapters", () => {
+  test("drops zero-length chapters", () => {
     expect(
       assembleMarkers(["One", 0], ["Empty", 20], ["Two", 20], ["End", 60]),
     ).toMatchObject([{ title: "One" }, { title: "Two" }]);
   });
 
-  it("uses the file names when every file has the same title tag", () => {
+  test("uses the file names when every file has the same title tag", () => {
     const { chapters } = assembleFiles(
       { name: "Arrival.mp3", title: "Emma" },
       { name: "Departure.mp3", title: "Emma" },
@@ -97,20 +97,20 @@ describe("chapters", () => {
     ]);
   });
 
-  it("numbers untitled chapters", () => {
+  test("numbers untitled chapters", () => {
     expect(assembleMarkers(["Prologue", 0], ["", 20])[1].title).toBe(
       "Chapter 2",
     );
   });
 
-  it("continues the book's timeline in the next file", () => {
+  test("continues the book's timeline in the next file", () => {
     expect(assembleFiles({}, {}).chapters[1]).toMatchObject({
       startSec: 60,
       fileStartSec: 0,
     });
   });
 
-  it("sums to the file's length for any markers", () => {
+  test("sums to the file's length for any markers", () => {
     const marker = fc.tuple(fc.string(), fc.double({ min: -10, max: 70 }));
     fc.assert(
       fc.property(fc.array(marker), (markers) => {

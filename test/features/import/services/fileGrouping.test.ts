@@ -14,22 +14,24 @@ function listSortedNames(...files: Partial<BookFile>[]) {
 }
 
 describe("grouping", () => {
-  it("separates different albums", () => {
+  test("separates different albums", () => {
     expect(countBooks({ album: "Emma" }, { album: "Walden" })).toBe(2);
   });
 
-  it.each(["Emma, Part 2", "Emma (part 2 of 3)", "Emma - Disc 2", "EMMA CD2"])(
-    "puts the album %s with Emma",
-    (album) => {
-      expect(countBooks({ album: "Emma" }, { album })).toBe(1);
-    },
-  );
+  test.each([
+    "Emma, Part 2",
+    "Emma (part 2 of 3)",
+    "Emma - Disc 2",
+    "EMMA CD2",
+  ])("puts the album %s with Emma", (album) => {
+    expect(countBooks({ album: "Emma" }, { album })).toBe(1);
+  });
 
-  it("does not take the end of a word for a part suffix", () => {
+  test("does not take the end of a word for a part suffix", () => {
     expect(countBooks({ album: "Rampart 1" }, { album: "Rampart 2" })).toBe(2);
   });
 
-  it("makes each M4B without an album its own book", () => {
+  test("makes each M4B without an album its own book", () => {
     expect(
       countBooks(
         { name: "a.m4b", extension: "m4a" },
@@ -38,7 +40,7 @@ describe("grouping", () => {
     ).toBe(2);
   });
 
-  it("makes the other untagged files one book", () => {
+  test("makes the other untagged files one book", () => {
     expect(
       countBooks({ name: "a.mp3" }, { name: "b.m4a", extension: "m4a" }),
     ).toBe(1);
@@ -46,7 +48,7 @@ describe("grouping", () => {
 });
 
 describe("order", () => {
-  it("sorts by the album's part before the track", () => {
+  test("sorts by the album's part before the track", () => {
     expect(
       listSortedNames(
         { name: "a", album: "Emma, Part 2", trackNumber: 1 },
@@ -55,7 +57,7 @@ describe("order", () => {
     ).toEqual(["b", "a"]);
   });
 
-  it("sorts by disc before track", () => {
+  test("sorts by disc before track", () => {
     expect(
       listSortedNames(
         { name: "a", discNumber: 2, trackNumber: 1 },
@@ -64,7 +66,7 @@ describe("order", () => {
     ).toEqual(["b", "a"]);
   });
 
-  it("sorts by track before file name", () => {
+  test("sorts by track before file name", () => {
     expect(
       listSortedNames(
         { name: "a", trackNumber: 2 },
@@ -73,7 +75,7 @@ describe("order", () => {
     ).toEqual(["b", "a"]);
   });
 
-  it("does not interleave discs that have track numbers but no disc number", () => {
+  test("does not interleave discs that have track numbers but no disc number", () => {
     expect(
       listSortedNames(
         { name: "CD2 01", trackNumber: 1 },
@@ -84,7 +86,7 @@ describe("order", () => {
     ).toEqual(["CD1 01", "CD1 02", "CD2 01", "CD2 02"]);
   });
 
-  it("sorts file names in natural order", () => {
+  test("sorts file names in natural order", () => {
     expect(
       listSortedNames({ name: "10.mp3" }, { name: "2.mp3" }, { name: "1.mp3" }),
     ).toEqual(["1.mp3", "2.mp3", "10.mp3"]);

@@ -21,7 +21,7 @@ async function relaunchAfterInterruptedImport() {
   return relaunchApp(app);
 }
 
-it("deletes the files of an interrupted import and keeps those of books", async () => {
+test("deletes the files of an interrupted import and keeps those of books", async () => {
   const app = await relaunchAfterInterruptedImport();
 
   await advanceSeconds(app, 1);
@@ -30,7 +30,7 @@ it("deletes the files of an interrupted import and keeps those of books", async 
   expectConsistentStorage(app);
 });
 
-it("deletes nothing when the book ids cannot be read", async () => {
+test("deletes nothing when the book ids cannot be read", async () => {
   const app = await relaunchAfterInterruptedImport();
   const expectedPaths = app.platform.fileSystem.listAllPaths();
   jest
@@ -42,7 +42,7 @@ it("deletes nothing when the book ids cannot be read", async () => {
   expect(app.platform.fileSystem.listAllPaths()).toEqual(expectedPaths);
 });
 
-it("keeps the files of an import that starts before the first tick", async () => {
+test("keeps the files of an import that starts before the first tick", async () => {
   const app = await relaunchAfterInterruptedImport();
   const finishImport = await startBlockedImport(app, FILES);
 
@@ -53,7 +53,7 @@ it("keeps the files of an import that starts before the first tick", async () =>
   expectConsistentStorage(app);
 });
 
-it("keeps the files of a download that starts before the first tick", async () => {
+test("keeps the files of a download that starts before the first tick", async () => {
   const app = await launchDownloadingApp({ stallingIndexes: [1] });
   const expectedPaths = app.platform.fileSystem.listAllPaths();
 

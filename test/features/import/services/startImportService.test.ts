@@ -42,7 +42,7 @@ async function expectNothingStored() {
   expect(app.platform.fileSystem.listAllPaths()).toEqual([]);
 }
 
-it("imports a batch with two albums as two books", async () => {
+test("imports a batch with two albums as two books", async () => {
   await importFiles(app, TWO_BOOK_FILES);
 
   expect(await listStoredBooks(app)).toMatchObject([
@@ -54,7 +54,7 @@ it("imports a batch with two albums as two books", async () => {
   ]);
 });
 
-it("stores files under generated names with the extension of their content", async () => {
+test("stores files under generated names with the extension of their content", async () => {
   await importFiles(app, [
     selectFixture("twelve-chapters.m4b", "../été #1.mp3"),
   ]);
@@ -66,32 +66,32 @@ it("stores files under generated names with the extension of their content", asy
   ]);
 });
 
-it("does nothing when the picker is canceled", async () => {
+test("does nothing when the picker is canceled", async () => {
   await importFiles(app, []);
 
   expect(getImportState()).toEqual({ status: "idle" });
 });
 
 describe("an unreadable file", () => {
-  it("is named in a toast", async () => {
+  test("is named in a toast", async () => {
     await importFiles(app, [selectFixture("untagged.wma")]);
 
     expect(getToast(app)?.message).toBe("Couldn't read untagged.wma");
   });
 
-  it("is not stored", async () => {
+  test("is not stored", async () => {
     await importFiles(app, [selectFixture("encrypted.m4b")]);
 
     await expectNothingStored();
   });
 
-  it("does not stop the batch", async () => {
+  test("does not stop the batch", async () => {
     await importFiles(app, [selectTextFile("a.mp3"), ...ALBUM_FILES]);
 
     expect(await listStoredBooks(app)).toMatchObject([{ chapterCount: 2 }]);
   });
 
-  it("is reported when its provider cannot deliver it", async () => {
+  test("is reported when its provider cannot deliver it", async () => {
     jest
       .spyOn(app.platform.fileSystem, "copyPickedFile")
       .mockRejectedValueOnce(new Error("The provider is offline"));
@@ -106,7 +106,7 @@ describe("an unreadable file", () => {
 });
 
 describe("limits", () => {
-  it("refuses a batch that does not fit before copying anything", async () => {
+  test("refuses a batch that does not fit before copying anything", async () => {
     const copyPickedFile = jest.spyOn(
       app.platform.fileSystem,
       "copyPickedFile",
@@ -119,7 +119,7 @@ describe("limits", () => {
     expect(copyPickedFile).not.toHaveBeenCalled();
   });
 
-  it("aborts and removes partial files when the disk fills up midway", async () => {
+  test("aborts and removes partial files when the disk fills up midway", async () => {
     const finishImport = await startBlockedImport(app, TWO_BOOK_FILES);
 
     app.platform.fileSystem.setFreeBytes(100);
@@ -129,7 +129,7 @@ describe("limits", () => {
     await expectNothingStored();
   });
 
-  it("refuses more files than the limit", async () => {
+  test("refuses more files than the limit", async () => {
     await importFiles(
       app,
       Array(MAX_BATCH_FILE_COUNT + 1).fill(ALBUM_FILES[0]),
@@ -140,7 +140,7 @@ describe("limits", () => {
 });
 
 describe("a running import", () => {
-  it("reports the current file", async () => {
+  test("reports the current file", async () => {
     await startBlockedImport(app, ALBUM_FILES, 1);
 
     expect(getImportState()).toMatchObject({
@@ -148,7 +148,7 @@ describe("a running import", () => {
     });
   });
 
-  it("advances while a file is being copied", async () => {
+  test("advances while a file is being copied", async () => {
     await startBlockedImport(app, ALBUM_FILES);
 
     await advanceSeconds(app, 1);
@@ -156,7 +156,7 @@ describe("a running import", () => {
     expect(getImportState()).toMatchObject({ progress: { fraction: 0.4 } });
   });
 
-  it("publishes its progress at most once per percent", async () => {
+  test("publishes its progress at most once per percent", async () => {
     const frames = selectFixture("untagged.aac").content;
     const content = Buffer.concat(Array(10_000).fill(frames));
     const onChange = jest.fn();
@@ -168,7 +168,7 @@ describe("a running import", () => {
     expect(onChange.mock.calls.length).toBeLessThan(25);
   });
 
-  it.each([0, 2])(
+  test.each([0, 2])(
     "leaves nothing when it is canceled during copy %i",
     async (copyIndex) => {
       const finishImport = await startBlockedImport(
@@ -185,7 +185,7 @@ describe("a running import", () => {
     },
   );
 
-  it("keeps a second picker from opening", async () => {
+  test("keeps a second picker from opening", async () => {
     await startBlockedImport(app, ALBUM_FILES);
 
     await app.importer.importFiles();
@@ -194,7 +194,7 @@ describe("a running import", () => {
   });
 });
 
-it("reports a failed write and removes the batch's files at once", async () => {
+test("reports a failed write and removes the batch's files at once", async () => {
   jest
     .spyOn(app.context.database, "runTransaction")
     .mockRejectedValueOnce(new Error("disk I/O error"));
@@ -205,7 +205,7 @@ it("reports a failed write and removes the batch's files at once", async () => {
   await expectNothingStored();
 });
 
-it.each(FAULT_MODES)(
+test.each(FAULT_MODES)(
   "leaves consistent books and no orphaned file after an injected %s at any write",
   async (mode) => {
     const bookCounts = new Set<number>();
@@ -227,7 +227,7 @@ it.each(FAULT_MODES)(
 );
 
 describe("the same file twice", () => {
-  it("is imported once within a batch", async () => {
+  test("is imported once within a batch", async () => {
     await importFiles(app, [
       selectFixture("twelve-chapters.m4b"),
       selectFixture("twelve-chapters.m4b", "twelve-chapters (1).m4b"),
@@ -237,7 +237,7 @@ describe("the same file twice", () => {
     expectConsistentStorage(app);
   });
 
-  it("is distinguished from another file of the same size, duration and tags", async () => {
+  test("is distinguished from another file of the same size, duration and tags", async () => {
     const otherFile = selectFixture("untagged.wav", "2.wav");
     otherFile.content.subarray(1000).reverse();
 
@@ -246,7 +246,7 @@ describe("the same file twice", () => {
     expect(await listStoredBooks(app)).toMatchObject([{ chapterCount: 2 }]);
   });
 
-  it("makes independent books in separate batches", async () => {
+  test("makes independent books in separate batches", async () => {
     await importFiles(app, ALBUM_FILES);
     await importFiles(app, ALBUM_FILES);
 
@@ -257,7 +257,7 @@ describe("the same file twice", () => {
   });
 });
 
-it("finishes a batch while another book is deleted", async () => {
+test("finishes a batch while another book is deleted", async () => {
   const { book } = await addBook(app);
   const finishImport = await startBlockedImport(app, ALBUM_FILES);
 

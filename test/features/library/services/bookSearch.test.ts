@@ -8,7 +8,7 @@ const searchBooks = createBookSearch([
   { title: "100% Sleep", author: "" },
 ]);
 
-it.each([
+test.each([
   ["MISERABLES", "Les Misérables"],
   ["soren", "Either/Or"],
   ["ТИХАЯ", "Тихая гавань"],
@@ -19,6 +19,6 @@ it.each([
   expect(searchBooks(query).map(({ title }) => title)).toEqual([expectedTitle]);
 });
 
-it("requires every word to match", () => {
+test("requires every word to match", () => {
   expect(searchBooks("hugo travels")).toEqual([]);
 });

@@ -14,7 +14,7 @@ import {
 import { buildBookmark } from "../buildBookmark";
 
 describe("renameBook", () => {
-  it("gives the playing book the trimmed title", async () => {
+  test("gives the playing book the trimmed title", async () => {
     const app = await launchPlayingApp();
 
     await app.library.renameBook(app.book.id, "  Toad  ");
@@ -22,7 +22,7 @@ describe("renameBook", () => {
     expect(app.player.getLoadedBook()?.book.title).toBe("Toad");
   });
 
-  it.each([" ", "a".repeat(201)])(
+  test.each([" ", "a".repeat(201)])(
     "rejects an invalid title %#",
     async (title) => {
       const app = await launchPlayingApp();
@@ -35,7 +35,7 @@ describe("renameBook", () => {
 });
 
 describe("deleteBook", () => {
-  it("stops the book's playback", async () => {
+  test("stops the book's playback", async () => {
     const app = await launchPlayingApp();
 
     await app.library.deleteBook(app.book.id);
@@ -44,7 +44,7 @@ describe("deleteBook", () => {
     expect(app.player.getLoadedBook()).toBeNull();
   });
 
-  it("stops the book's downloads", async () => {
+  test("stops the book's downloads", async () => {
     const app = await launchDownloadingApp({ stallingIndexes: [1, 2] });
     const { fileDownloader, fileSystem } = app.platform;
     expect(fileDownloader.stalledTransfers.size).toBe(2);
@@ -56,7 +56,7 @@ describe("deleteBook", () => {
     expect(fileSystem.listAllPaths()).toEqual([]);
   });
 
-  it("does not stop another book", async () => {
+  test("does not stop another book", async () => {
     const app = await launchPlayingApp();
     const { book } = await addBook(app);
 
@@ -65,7 +65,7 @@ describe("deleteBook", () => {
     expect(app.player.getPlaybackState().isPlaying).toBe(true);
   });
 
-  it("removes the book's rows and files", async () => {
+  test("removes the book's rows and files", async () => {
     const app = await launchPlayingApp({ positionSec: 100 });
     await insertBookmark(app.context.database, buildBookmark(app.book.id));
 
@@ -79,7 +79,7 @@ describe("deleteBook", () => {
     expect(app.platform.fileSystem.listAllPaths()).toEqual([]);
   });
 
-  it.each(FAULT_MODES)(
+  test.each(FAULT_MODES)(
     "leaves the whole book or nothing after an injected %s at any write",
     async (mode) => {
       const writeCount = await injectFaultAtEachWrite(mode, {
@@ -98,7 +98,7 @@ describe("deleteBook", () => {
 });
 
 describe("setBookFinished", () => {
-  it("marks a playing book as finished", async () => {
+  test("marks a playing book as finished", async () => {
     const app = await launchPlayingApp({ positionSec: 100 });
 
     await app.library.setBookFinished(app.book.id, true);
@@ -107,7 +107,7 @@ describe("setBookFinished", () => {
     expect(await listStoredBooks(app)).toMatchObject([{ status: "finished" }]);
   });
 
-  it("returns to the earlier position when the mark is removed", async () => {
+  test("returns to the earlier position when the mark is removed", async () => {
     const app = await launchPlayingApp({ positionSec: 100 });
     await app.library.setBookFinished(app.book.id, true);
 
@@ -118,7 +118,7 @@ describe("setBookFinished", () => {
     ]);
   });
 
-  it("resets a book that was played to its end", async () => {
+  test("resets a book that was played to its end", async () => {
     const app = await launchPlayingApp({ chapterDurationsSec: [5] });
     await advanceSeconds(app, 6);
 
