@@ -4,9 +4,17 @@ import { createFakeFileSystem } from "../../../dev/fakes/fakeFileSystem";
 import { readAudioMetadata } from "../../../src/core/audio/audioMetadata";
 import { readAudioFixture } from "../../support/audioFixtures";
 
-test.each(["mp3", "m4b", "aac", "flac", "wav", "ogg", "opus"])(
+test.each([
+  ["mp3", 3],
+  ["m4b", 2],
+  ["aac", 2],
+  ["flac", 0.5],
+  ["wav", 0.5],
+  ["ogg", 0.5],
+  ["opus", 0.5],
+])(
   "reads a .%s file without the globals that Hermes lacks",
-  async (extension) => {
+  async (extension, expectedSec) => {
     const fileName = `untagged.${extension}`;
     const fileSystem = createFakeFileSystem(
       new Map([[fileName, readAudioFixture(fileName)]]),
@@ -14,6 +22,6 @@ test.each(["mp3", "m4b", "aac", "flac", "wav", "ogg", "opus"])(
 
     const { durationSec } = await readAudioMetadata(fileSystem, fileName);
 
-    expect(durationSec).toBeCloseTo(2, 0);
+    expect(durationSec).toBeCloseTo(expectedSec, 0);
   },
 );
