@@ -1,4 +1,5 @@
 import type { CatalogBook } from "../../src/core/api/catalogApi";
+import { computeSum } from "../../src/core/math";
 
 /** MPEG-2 Layer III, 8 kbit/s, 24 kHz, mono. */
 const FRAME_HEADER = [0xff, 0xf3, 0x14, 0xc0];
@@ -25,7 +26,7 @@ export function buildCatalogBook({
   sectionDurationsSec = [60, 60, 60, 60],
   ...bookFields
 }: CatalogBookOptions = {}): CatalogBook {
-  const durationSec = sectionDurationsSec.reduce((sum, value) => sum + value);
+  const durationSec = computeSum(sectionDurationsSec);
   return {
     source: "librivox",
     id,

@@ -4,6 +4,7 @@ import {
   insertNightPauses,
   saveListeningSegments,
 } from "../../src/core/database/repositories/nightTimelineRepository";
+import { computeSum } from "../../src/core/math";
 import type { Clock } from "../../src/core/platform/Clock";
 import type { SqlExecutor } from "../../src/core/platform/Database";
 import {
@@ -57,9 +58,11 @@ export function buildNight(
     formatTimestamp(startMs + Math.round(elapsedMin * MS_PER_MINUTE));
 
   const segments = sessions.map(({ startMin, pauseMin }, index) => {
-    const listenedMin = sessions
-      .slice(0, index)
-      .reduce((sum, session) => sum + session.pauseMin - session.startMin, 0);
+    const listenedMin = computeSum(
+      sessions
+        .slice(0, index)
+        .map((session) => session.pauseMin - session.startMin),
+    );
     return {
       nightId: night.id,
       index,

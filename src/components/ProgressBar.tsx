@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { clampNumber } from "../core/math";
 import { cornerRadius } from "../theme/spacing";
+import { getPercentDimension } from "./percentDimension";
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -31,7 +31,7 @@ export function ProgressBar({
         style={[
           styles.fill,
           {
-            width: `${clampNumber(fraction, 0, 1) * 100}%`,
+            width: getPercentDimension(fraction),
             backgroundColor: colors.primary,
           },
         ]}

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { type DimensionValue, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useTheme } from "react-native-paper";
 
 import { clampNumber } from "../core/math";
 import { cornerRadius, MIN_TOUCH_TARGET } from "../theme/spacing";
 import { createAdjustableProps } from "./adjustableProps";
+import { getPercentDimension } from "./percentDimension";
 
 const THUMB_SIZE = 16;
 const TRACK_HEIGHT = 4;
@@ -45,9 +46,9 @@ export function Slider({
   const [trackWidth, setTrackWidth] = useState(1);
   const [isPressed, setPressed] = useState(false);
 
-  const getPercent = (trackValue: number): number =>
-    clampNumber((trackValue - min) / (max - min), 0, 1) * 100;
-  const thumbOffset: DimensionValue = `${getPercent(value)}%`;
+  const getFraction = (trackValue: number): number =>
+    (trackValue - min) / (max - min);
+  const thumbOffset = getPercentDimension(getFraction(value));
 
   function getValueAt(x: number): number {
     const offset = ((x - THUMB_SIZE / 2) / trackWidth) * (max - min);
@@ -96,8 +97,10 @@ export function Slider({
               style={[
                 styles.segment,
                 {
-                  left: `${getPercent(highlightedRange[0])}%`,
-                  right: `${100 - getPercent(highlightedRange[1])}%`,
+                  left: getPercentDimension(getFraction(highlightedRange[0])),
+                  right: getPercentDimension(
+                    1 - getFraction(highlightedRange[1]),
+                  ),
                   backgroundColor: colors.tertiary,
                 },
               ]}

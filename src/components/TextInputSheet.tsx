@@ -12,7 +12,6 @@ import { TextField } from "./TextField";
 
 interface TextInputSheetProps {
   title: string;
-  subtitle?: string;
   label: string;
   initialText: string;
   multiline?: boolean;
@@ -26,7 +25,6 @@ interface TextInputSheetProps {
 /** Edits one text value. Typed text survives a failed save, and is discarded only after a question. */
 export function TextInputSheet({
   title,
-  subtitle,
   label,
   initialText,
   multiline,
@@ -57,9 +55,6 @@ export function TextInputSheet({
       }
     >
       <ScrollContent contentContainerStyle={styles.content}>
-        {subtitle !== undefined && (
-          <Text color="onSurfaceVariant">{subtitle}</Text>
-        )}
         <DraftField
           autoFocus
           label={label}

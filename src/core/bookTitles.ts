@@ -1,10 +1,5 @@
 export const MAX_TITLE_LENGTH = 200;
 
-/** Counts code points, so an emoji is one character. */
-export function getTitleLength(title: string): number {
-  return [...title.trim()].length;
-}
-
 /** Returns `text` as one NFC line of at most MAX_TITLE_LENGTH characters. */
 export function normalizeTitle(text: string): string {
   const line = text

@@ -21,6 +21,7 @@ import { NightDetailScreen } from "../features/sleep/screens/NightDetailScreen";
 import { PaywallScreen } from "../features/subscription/screens/PaywallScreen";
 import { SubscriptionScreen } from "../features/subscription/screens/SubscriptionScreen";
 import { WatchSettingsScreen } from "../features/watch/screens/WatchSettingsScreen";
+import { TRANSITION } from "../theme/motion";
 import { HomeTabs } from "./HomeTabs";
 import { PlayerRoute } from "./PlayerRoute";
 import { ScreenLayer } from "./ScreenLayer";
@@ -37,7 +38,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 // Not `presentation: "modal"`, which iOS would draw over the sheets and the toast.
 const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
   animation: "slide_from_bottom",
-  animationDuration: 250,
+  animationDuration: TRANSITION.duration,
 };
 
 const BEDSIDE_OPTIONS: NativeStackNavigationOptions = {

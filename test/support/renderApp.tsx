@@ -22,6 +22,14 @@ export async function pressControl(name: string | RegExp, role = "button") {
   await performAction(flushPromises);
 }
 
+export async function enterText(label: string, text: string) {
+  await performAction(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+  // A query that depends on the text has only now started.
+  await performAction(flushPromises);
+}
+
 export async function openTab(name: string) {
   // A screen may have a button of the same name, before the bar.
   const tab = screen.getAllByRole("button", { name }).at(-1);

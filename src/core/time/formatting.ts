@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 
 import { i18n } from "../i18n";
+import type { Clock } from "../platform/Clock";
 import {
   MINUTES_PER_HOUR,
   SECONDS_PER_HOUR,
@@ -56,5 +57,18 @@ export function formatClockTime(
   return format(
     createLocalDate(timeMs, utcOffsetMin),
     uses24HourFormat ? "HH:mm" : "h:mm a",
+  );
+}
+
+/** Formats an ISO `timestamp` in the device's time zone, with a date-fns `pattern`. */
+export function formatLocalTime(
+  clock: Clock,
+  timestamp: string,
+  pattern: string,
+): string {
+  const timeMs = Date.parse(timestamp);
+  return format(
+    createLocalDate(timeMs, clock.getUtcOffsetMin(timeMs)),
+    pattern,
   );
 }

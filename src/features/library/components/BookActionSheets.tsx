@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { MenuSheet } from "../../../components/MenuSheet";
 import { TextInputSheet } from "../../../components/TextInputSheet";
-import { getTitleLength, MAX_TITLE_LENGTH } from "../../../core/bookTitles";
+import { MAX_TITLE_LENGTH } from "../../../core/bookTitles";
+import { getTrimmedLength } from "../../../core/textLength";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { Book } from "../../../models/Book";
 import { libraryServiceAtom } from "../atoms/libraryAtoms";
@@ -35,7 +36,7 @@ export function BookActionSheets({
   const isFinished = book.finishedAt !== null;
 
   function validateTitle(title: string): string | null {
-    const length = getTitleLength(title);
+    const length = getTrimmedLength(title);
     if (length > MAX_TITLE_LENGTH) {
       return t("rename.tooLong", { length, maxLength: MAX_TITLE_LENGTH });
     }

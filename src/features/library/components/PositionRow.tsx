@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import type { IconName } from "../../../components/Icon";
 import { RowContent } from "../../../components/RowContent";
 import { Touchable } from "../../../components/Touchable";
+import { formatLocalTime } from "../../../core/time/formatting";
 import { formatBookPosition } from "../../../core/time/formatting";
-import { createLocalDate } from "../../../core/time/localTime";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { spacing } from "../../../theme/spacing";
@@ -30,10 +29,8 @@ export function PositionRow({
 }: PositionRowProps): ReactElement {
   const { t } = useTranslation("library");
   const { clock } = useServiceContext().platform;
-  const formatClockTime = useClockTimeFormatter();
+  const formatTime = useClockTimeFormatter();
   const openPlayer = useOpenPlayer();
-  const timeMs = Date.parse(createdAt);
-  const localDate = createLocalDate(timeMs, clock.getUtcOffsetMin(timeMs));
 
   function seekToEntry(): void {
     openPlayer(async (player) => {
@@ -50,8 +47,8 @@ export function PositionRow({
           title={title}
           description={t("savedPosition", {
             position: formatBookPosition(positionSec),
-            date: format(localDate, "d MMM"),
-            time: formatClockTime(timeMs),
+            date: formatLocalTime(clock, createdAt, "d MMM"),
+            time: formatTime(Date.parse(createdAt)),
           })}
         />
       </Touchable>

@@ -1,9 +1,5 @@
 import { showToast } from "../../../atoms/toastAtoms";
-import {
-  getTitleLength,
-  MAX_TITLE_LENGTH,
-  normalizeTitle,
-} from "../../../core/bookTitles";
+import { MAX_TITLE_LENGTH, normalizeTitle } from "../../../core/bookTitles";
 import {
   deleteBookmark,
   insertBookmark,
@@ -18,6 +14,7 @@ import { i18n } from "../../../core/i18n";
 import { invalidateScope } from "../../../core/queryClient";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { getBookDirectory } from "../../../core/storagePaths";
+import { getTrimmedLength } from "../../../core/textLength";
 import { formatTimestamp } from "../../../core/time/timestamps";
 import type { Bookmark } from "../../../models/Bookmark";
 import type { DownloadService } from "../../downloads/services/DownloadService";
@@ -61,7 +58,7 @@ export function startLibraryService(
     addListener,
 
     async renameBook(bookId, title) {
-      const length = getTitleLength(title);
+      const length = getTrimmedLength(title);
       if (length === 0 || length > MAX_TITLE_LENGTH) {
         throw new RangeError(
           `title has ${length} characters; expected 1 to ${MAX_TITLE_LENGTH}`,

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TextInputSheet } from "../../../components/TextInputSheet";
+import { getTrimmedLength } from "../../../core/textLength";
 import { formatBookPosition } from "../../../core/time/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { type Bookmark, MAX_NOTE_LENGTH } from "../../../models/Bookmark";
@@ -20,7 +21,7 @@ export function BookmarkNoteSheet({
   const context = useServiceContext();
 
   function validateNote(text: string): string | null {
-    const length = [...text.trim()].length;
+    const length = getTrimmedLength(text);
     return length > MAX_NOTE_LENGTH
       ? t("bookmark.noteTooLong", { length, maxLength: MAX_NOTE_LENGTH })
       : null;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
-import { formatLocalTime } from "../../../core/time/formatLocalTime";
+import { formatLocalTime } from "../../../core/time/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import type { LogEntry } from "../../../models/LogEntry";
 import { spacing } from "../../../theme/spacing";

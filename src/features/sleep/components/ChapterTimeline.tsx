@@ -3,7 +3,7 @@ import { type DimensionValue, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Icon } from "../../../components/Icon";
-import { clampNumber } from "../../../core/math";
+import { getPercentDimension } from "../../../components/percentDimension";
 import type { Chapter } from "../../../models/Chapter";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 
@@ -24,7 +24,7 @@ export function ChapterTimeline({
 }: ChapterTimelineProps): ReactElement {
   const { colors } = useTheme();
   const getWidth = (durationSec: number): DimensionValue =>
-    `${clampNumber(durationSec / chapter.durationSec, 0, 1) * 100}%`;
+    getPercentDimension(durationSec / chapter.durationSec);
   const heardWidth = getWidth(positionSec - chapter.startSec);
 
   return (

@@ -1,13 +1,11 @@
 import { useAtomValue } from "jotai";
 
 import { loadedBookAtom } from "../../player/atoms/playerAtoms";
+import type { PositionSpan } from "../../player/components/ChapterScrubber";
 import { eveningCardOfferAtom } from "../atoms/rewindAtoms";
 
 /** The part of the loaded book that played after the onset, while the Player offers the rewind. */
-export function useSleptThroughSpan(): {
-  startSec: number;
-  endSec: number;
-} | null {
+export function useSleptThroughSpan(): PositionSpan | null {
   const offer = useAtomValue(eveningCardOfferAtom);
   const loadedBookId = useAtomValue(loadedBookAtom)?.book.id;
   if (

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { formatLocalTime } from "../../../core/time/formatLocalTime";
+import { formatLocalTime } from "../../../core/time/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { entitlementAtom, premiumStatusAtom } from "../atoms/subscriptionAtoms";
 

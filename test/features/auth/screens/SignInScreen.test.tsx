@@ -1,16 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { fetchEmailedCode } from "../../../../dev/developmentApi";
 import { createErrorResponse } from "../../../../dev/fakes/server/routing";
 import { TEST_EMAIL } from "../../../../dev/samples/testLogin";
 import { isSignedIn } from "../../../support/accountScenarios";
+import { enterText } from "../../../support/renderApp";
 import { pressControl } from "../../../support/renderApp";
 import { openSettings } from "../../../support/settingsNavigation";
 import {
   advanceMinutes,
   advanceSeconds,
   launchApp,
-  performAction,
 } from "../../../support/testApp";
 
 let app;
@@ -19,12 +19,6 @@ beforeEach(async () => {
   app = await launchApp();
   await openSettings(app, /^Account/, "Sign in");
 });
-
-function enterText(label: string, text: string) {
-  return performAction(() =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-}
 
 async function submitEmail(email = TEST_EMAIL) {
   await enterText("Email", email);

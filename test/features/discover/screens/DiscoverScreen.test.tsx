@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { FAKE_CATALOG } from "../../../../dev/fakes/server/catalogRoutes";
 import { createErrorResponse } from "../../../../dev/fakes/server/routing";
 import { signInTestAccount } from "../../../../dev/samples/testLogin";
+import { setOnline } from "../../../support/deviceEvents";
 import { startDownload } from "../../../support/downloads";
 import { openTab, pressControl, renderApp } from "../../../support/renderApp";
 import {
@@ -225,11 +226,11 @@ describe("errors", () => {
   });
 
   it("loads the books when the connection is back", async () => {
-    const app = await openDiscover(({ platform }) =>
-      performAction(() => platform.networkMonitor.setOnline(false)),
+    const app = await openDiscover((launchedApp) =>
+      setOnline(launchedApp, false),
     );
 
-    await performAction(() => app.platform.networkMonitor.setOnline(true));
+    await setOnline(app, true);
 
     expect(await findBook("Walden")).toBeOnTheScreen();
   });

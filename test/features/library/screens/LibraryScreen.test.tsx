@@ -7,6 +7,7 @@ import {
   selectTextFile,
   startBlockedImport,
 } from "../../../support/importFiles";
+import { enterText } from "../../../support/renderApp";
 import { pressControl, renderApp } from "../../../support/renderApp";
 import {
   addBook,
@@ -38,13 +39,6 @@ function selectBookAction(title: string, actionName: string) {
       },
     ),
   );
-}
-
-async function enterText(label: string, text: string) {
-  await performAction(() =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-  await performAction(() => undefined);
 }
 
 async function searchLibrary(query: string) {
