@@ -114,6 +114,7 @@ module.exports = [
   {
     files: ["test/**/*.test.{ts,tsx}"],
     rules: {
+      "jest/consistent-test-it": ["error", { fn: "test" }],
       "jest/expect-expect": [
         "error",
         { assertFunctionNames: ["expect*", "fc.assert"] },

@@ -79,7 +79,7 @@ export function AccountSection({ preview }: SectionProps): ReactElement {
     }
   }
 
-  function changeRefusal(checked: boolean): void {
+  function setPurchasesRefused(checked: boolean): void {
     setRefusing(checked);
     platform.setPurchaseError(checked ? "refused" : null);
   }
@@ -96,7 +96,7 @@ export function AccountSection({ preview }: SectionProps): ReactElement {
       <PanelCheckbox
         label="Store refuses purchases"
         checked={isRefusing}
-        onChange={changeRefusal}
+        onChange={setPurchasesRefused}
       />
       <PanelButton
         label={`Sign in as ${TEST_EMAIL}`}

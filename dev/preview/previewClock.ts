@@ -6,33 +6,33 @@ const OFFSET_KEY = "clockOffsetMs";
 
 export interface PreviewClock
   extends FakeClock, Pick<TickScheduler, "trackTask"> {
-  /** Stops following real time until the matching `releaseTime`. */
-  holdTime(): void;
-  releaseTime(): void;
+  /** Stops following real time until the matching `unfreezeTime`. */
+  freezeTime(): void;
+  unfreezeTime(): void;
 }
 
 /** Follows real time at an offset, which `setTime` and `advanceTime` change and a reload keeps. */
 export function createPreviewClock(): PreviewClock {
   let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
-  let holdCount = 0;
+  let freezeCount = 0;
   const { waitForNextTick, trackTask } = createTickScheduler();
   const clock = createFakeClock(Date.now() + offsetMs, waitForNextTick);
   const getTimeMs = (): number =>
-    holdCount > 0 ? clock.getTimeMs() : Date.now() + offsetMs;
+    freezeCount > 0 ? clock.getTimeMs() : Date.now() + offsetMs;
 
   function saveOffset(timeMs: number): void {
     offsetMs = timeMs - Date.now();
     localStorage.setItem(OFFSET_KEY, String(offsetMs));
   }
 
-  function holdTime(): void {
+  function freezeTime(): void {
     clock.setTime(getTimeMs());
-    holdCount += 1;
+    freezeCount += 1;
   }
 
-  function releaseTime(): void {
+  function unfreezeTime(): void {
     saveOffset(clock.getTimeMs());
-    holdCount -= 1;
+    freezeCount -= 1;
   }
 
   setInterval(() => clock.setTime(getTimeMs()), MS_PER_SECOND);
@@ -45,13 +45,13 @@ export function createPreviewClock(): PreviewClock {
       saveOffset(timeMs);
       clock.setTime(timeMs);
     },
-    holdTime,
-    releaseTime,
+    freezeTime,
+    unfreezeTime,
     trackTask,
     async advanceTime(durationMs) {
-      holdTime();
+      freezeTime();
       await clock.advanceTime(durationMs);
-      releaseTime();
+      unfreezeTime();
     },
   };
 }

@@ -11,7 +11,7 @@ import { cornerRadius } from "../theme/spacing";
 import { RowContent, type RowLabels } from "./RowContent";
 import { Touchable } from "./Touchable";
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 interface SwitchRowProps extends RowLabels {
   value: boolean;
@@ -29,7 +29,7 @@ export function SwitchRow({
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, TRANSITION) },
+      { translateX: withTiming(value ? THUMB_ON_OFFSET : 0, TRANSITION) },
     ],
   }));
   const trackColors = value

@@ -14,7 +14,7 @@ function expectAudioToPass(app: PreviewPage, positionSec: number) {
 test("signs in, searches, plays during a download, subscribes and unlocks Sleep", async ({
   app,
 }) => {
-  const releaseLastSection = await app.holdRequests(/chapter_05/);
+  const releaseLastSection = await app.blockRequests(/chapter_05/);
   await app.openTab("Discover");
   await app.pressControl("Sign in to browse");
   await signInWithEmailedCode(app);
@@ -42,7 +42,7 @@ test("finishes a download across an outage and a relaunch, and keeps the positio
 }) => {
   const getPositionSec = () =>
     app.page.evaluate(() => window.preview.player.getPositionSec());
-  const releaseLastSection = await app.holdRequests(/chapter_05/);
+  const releaseLastSection = await app.blockRequests(/chapter_05/);
   await signInDirectly(app);
   await app.openTab("Discover");
   await app.pressControl(/The Secret Garden/);

@@ -46,7 +46,7 @@ test("the scrubber previews a drag and seeks on release", async ({ app }) => {
 
 test("a sleep timer fades the audio and pauses it", async ({ app }) => {
   await app.pressControl("Sleep timer");
-  await app.page.evaluate(() => window.preview.platform.clock.holdTime());
+  await app.page.evaluate(() => window.preview.platform.clock.freezeTime());
   await app.pressControl("5 min", "radio");
 
   await app.advanceSeconds(305);

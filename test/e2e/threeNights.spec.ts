@@ -31,7 +31,7 @@ async function startTrial(app: PreviewPage) {
   await app.pressControl("Done");
 }
 
-async function sleepUntilMorning(app: PreviewPage) {
+async function simulateNight(app: PreviewPage) {
   await app.pressControl("Bedside Mode");
   await startNight(app);
   await app.pressPanelButton("+60 min");
@@ -54,14 +54,14 @@ test("a new listener spends a free night and two Premium nights", async ({
   await importLongBook(app, "The River");
   await getBookControl(app, "The River").click();
   await app.pressControl("Start listening");
-  await sleepUntilMorning(app);
+  await simulateNight(app);
   await expect(app.getText("Good morning")).toBeVisible();
   await app.pressControl("Close");
 
   await app.pressPanelButton("Next 22:00");
   await app.pressControl(/^Open player/);
   await app.pressControl("Rewind");
-  await sleepUntilMorning(app);
+  await simulateNight(app);
   await app.pressControl("Keep my place");
 
   await app.openTab("Sleep");

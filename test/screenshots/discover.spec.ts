@@ -16,7 +16,7 @@ test("Discover", async ({ app, captureScreen }) => {
   await app.openTab("Discover");
   await captureScreen("discover-signed-out");
 
-  const releaseFirstPage = await app.holdRequests(/search.*page=1/);
+  const releaseFirstPage = await app.blockRequests(/search.*page=1/);
   await signInDirectly(app);
   await captureScreen("discover-skeleton");
   releaseFirstPage();
@@ -38,7 +38,7 @@ test("Discover", async ({ app, captureScreen }) => {
 
 test("Discover on a bad connection", async ({ app, captureScreen }) => {
   await app.page.route(/search.*(page=2|q=walden)/, (route) => route.abort());
-  const releaseSecondPage = await app.holdRequests(/search.*page=2/);
+  const releaseSecondPage = await app.blockRequests(/search.*page=2/);
   await openDiscover(app);
   // A click that has to scroll first is taken for a scroll gesture.
   await app.getControl("All").dispatchEvent("click");
@@ -70,7 +70,7 @@ test("Discover on a bad connection", async ({ app, captureScreen }) => {
 
 test("catalog book", async ({ app, captureScreen }) => {
   await app.page.route(BOOK_URL, (route) => route.abort(), { times: 1 });
-  const releaseBook = await app.holdRequests(BOOK_URL);
+  const releaseBook = await app.blockRequests(BOOK_URL);
   await openDiscover(app);
   await app.pressControl(/The Secret Garden/);
   await captureScreen("catalog-book-loading");
@@ -89,7 +89,7 @@ test("catalog book", async ({ app, captureScreen }) => {
 });
 
 test("catalog book download", async ({ app, captureScreen }) => {
-  const releaseSections = await app.holdRequests(/chapter_0[2-5]/);
+  const releaseSections = await app.blockRequests(/chapter_0[2-5]/);
   await openDiscover(app);
   await app.pressControl(/The Secret Garden/);
   await app.pressControl(/^Download/);

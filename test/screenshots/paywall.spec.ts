@@ -8,7 +8,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test("paywall before a purchase", async ({ app, captureScreen }) => {
-  const releasePlans = await app.holdRequests(/\/plans$/);
+  const releasePlans = await app.blockRequests(/\/plans$/);
   await app.page.route("**/plans", (route) => route.abort(), { times: 1 });
   await app.pressControl("See plans");
   await app.getControl("Retry").waitFor();
@@ -34,7 +34,7 @@ test("paywall before a purchase", async ({ app, captureScreen }) => {
 });
 
 test("paywall during and after a purchase", async ({ app, captureScreen }) => {
-  const releasePurchase = await app.holdRequests(/dev\/purchase$/);
+  const releasePurchase = await app.blockRequests(/dev\/purchase$/);
   await app.pressControl("See plans");
   await app.pressControl("Start free trial");
   await captureScreen("paywall-purchasing");

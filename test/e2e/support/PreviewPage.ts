@@ -91,17 +91,17 @@ export class PreviewPage {
     );
   }
 
-  /** Holds the requests that match `url` until the returned function is called. */
-  async holdRequests(url: RegExp) {
-    let releaseRequests = () => {};
-    const release = new Promise<void>((resolve) => {
-      releaseRequests = resolve;
+  /** Blocks the requests that match `url` until the returned function is called. */
+  async blockRequests(url: RegExp) {
+    let releaseBarrier = () => {};
+    const barrier = new Promise<void>((resolve) => {
+      releaseBarrier = resolve;
     });
     await this.page.route(url, async (route) => {
-      await release;
+      await barrier;
       await route.fallback();
     });
-    return releaseRequests;
+    return releaseBarrier;
   }
 
   getAudioState() {

@@ -84,7 +84,7 @@ export const test = baseTest.extend<{
   captureScreen: async ({ app: { page } }, provideFixture) => {
     await provideFixture(async (name) => {
       // Holds the clock, so that a toast does not expire between the two captures.
-      await page.evaluate(() => window.preview.platform.clock.holdTime());
+      await page.evaluate(() => window.preview.platform.clock.freezeTime());
       for (const colorScheme of COLOR_SCHEMES) {
         await page.evaluate(
           (appearance) => window.preview.updateSettings({ appearance }),
@@ -92,7 +92,7 @@ export const test = baseTest.extend<{
         );
         await saveCapture(page, `${name}-${colorScheme}`);
       }
-      await page.evaluate(() => window.preview.platform.clock.releaseTime());
+      await page.evaluate(() => window.preview.platform.clock.unfreezeTime());
     });
   },
 });

@@ -28,7 +28,7 @@ export function BedsidePlayButton({
   return (
     <View style={styles.container}>
       <View style={[styles.ring, { borderColor: colors.outlineVariant }]}>
-        <PlayPauseButton size={BUTTON_SIZE} dispatchPress={dispatchTap} />
+        <PlayPauseButton size={BUTTON_SIZE} dispatchTap={dispatchTap} />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <LinearGradient
             colors={DIMMING_COLORS}

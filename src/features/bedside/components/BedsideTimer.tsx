@@ -37,7 +37,7 @@ export function BedsideTimer({ dispatchTap }: BedsideTimerProps): ReactElement {
       {timer ? (
         <>
           <RemainingTime timer={timer} />
-          <ExtendTimerButton dispatchPress={dispatchTap} />
+          <ExtendTimerButton dispatchTap={dispatchTap} />
         </>
       ) : (
         <TimerOffer dispatchTap={dispatchTap} />

@@ -3,14 +3,18 @@ import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
-const SIZE = 132;
+const ILLUSTRATION_SIZE = 132;
 
 /** A stack of books under the moon. */
 export function EmptyLibraryIllustration(): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 156 156">
+      <Svg
+        width={ILLUSTRATION_SIZE}
+        height={ILLUSTRATION_SIZE}
+        viewBox="0 0 156 156"
+      >
         <Circle cx={78} cy={78} r={78} fill={colors.elevation.level1} />
         <Circle cx={42} cy={38} r={2.2} fill={colors.tertiary} />
         <Circle cx={66} cy={22} r={1.5} fill={colors.tertiary} />

@@ -40,7 +40,7 @@ export function BookmarkAction({ bookId }: { bookId: string }): ReactElement {
     ),
   );
 
-  async function bookmarkPosition(player: PlayerService): Promise<void> {
+  async function addBookmarkAtPosition(player: PlayerService): Promise<void> {
     const bookmark = await addBookmark(
       context,
       bookId,
@@ -64,7 +64,7 @@ export function BookmarkAction({ bookId }: { bookId: string }): ReactElement {
       <PlayerAction
         caption={t("bookmark.caption")}
         label={t("bookmark.add")}
-        onPress={() => runCommand(bookmarkPosition)}
+        onPress={() => runCommand(addBookmarkAtPosition)}
       >
         <Icon name="bookmark-plus-outline" color="onSurface" />
       </PlayerAction>

@@ -11,12 +11,12 @@ interface PlayPauseButtonProps extends Pick<
   ComponentProps<typeof IconButton>,
   "size" | "iconSize" | "color" | "backgroundColor"
 > {
-  /** Receives the action of each press, and may delay or drop it. */
-  dispatchPress?(action: () => void): void;
+  /** Receives the action of each tap, and may delay or drop it. */
+  dispatchTap?(action: () => void): void;
 }
 
 export function PlayPauseButton({
-  dispatchPress = (action) => action(),
+  dispatchTap = (action) => action(),
   ...appearance
 }: PlayPauseButtonProps): ReactElement {
   const { t } = useTranslation("player");
@@ -42,7 +42,7 @@ export function PlayPauseButton({
       <IconButton
         icon={command}
         label={t(command)}
-        onPress={() => dispatchPress(executeCommand)}
+        onPress={() => dispatchTap(executeCommand)}
         {...appearance}
       />
       {isOfferingRestart && (

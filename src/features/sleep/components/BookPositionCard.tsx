@@ -17,14 +17,14 @@ interface BookPositionCardProps {
   /** Null when the book was deleted. */
   book: BookWithChapters | null;
   positionSec: number;
-  sleptThroughSec?: number;
+  postOnsetSec?: number;
   caption: string;
 }
 
 export function BookPositionCard({
   book,
   positionSec,
-  sleptThroughSec = 0,
+  postOnsetSec = 0,
   caption,
 }: BookPositionCardProps): ReactElement {
   const { t } = useTranslation("sleep");
@@ -60,7 +60,7 @@ export function BookPositionCard({
       <ChapterTimeline
         chapter={chapter}
         positionSec={positionSec}
-        sleptThroughSec={sleptThroughSec}
+        postOnsetSec={postOnsetSec}
       />
       <Text variant="bodySmall" color="onSurfaceVariant">
         {caption}

@@ -13,24 +13,24 @@ interface ChapterTimelineProps {
   chapter: Chapter;
   positionSec: number;
   /** How much of the book played after `positionSec` while the listener slept. */
-  sleptThroughSec: number;
+  postOnsetSec: number;
 }
 
-/** A chapter as a bar: heard, slept through and still ahead. */
+/** A chapter as a bar: played before the onset, played after it, and remaining. */
 export function ChapterTimeline({
   chapter,
   positionSec,
-  sleptThroughSec,
+  postOnsetSec,
 }: ChapterTimelineProps): ReactElement {
   const { colors } = useTheme();
   const getWidth = (durationSec: number): DimensionValue =>
     getPercentDimension(durationSec / chapter.durationSec);
-  const heardWidth = getWidth(positionSec - chapter.startSec);
+  const playedWidth = getWidth(positionSec - chapter.startSec);
 
   return (
     <View aria-hidden style={styles.timeline}>
-      <View style={[styles.marker, { left: heardWidth }]}>
-        {sleptThroughSec > 0 ? (
+      <View style={[styles.marker, { left: playedWidth }]}>
+        {postOnsetSec > 0 ? (
           <Icon
             name="moon-waning-crescent"
             size={MARKER_SIZE}
@@ -46,14 +46,14 @@ export function ChapterTimeline({
         <View
           style={[
             styles.segment,
-            { width: heardWidth, backgroundColor: colors.primary },
+            { width: playedWidth, backgroundColor: colors.primary },
           ]}
         />
         <View
           style={[
             styles.segment,
             {
-              width: getWidth(sleptThroughSec),
+              width: getWidth(postOnsetSec),
               backgroundColor: colors.tertiary,
             },
           ]}

@@ -13,7 +13,7 @@ interface NightLoaderProps {
   children(detail: NightDetail): ReactElement;
 }
 
-/** Renders a screen about one night once it has loaded, and the other states in its stead. */
+/** Renders a screen about one night once it has loaded, and otherwise its error or missing state. */
 export function NightLoader({
   nightId,
   children,

@@ -33,7 +33,7 @@ export function OnsetCard({
     <BookPositionCard
       book={book}
       positionSec={onsetPositionSec}
-      sleptThroughSec={
+      postOnsetSec={
         (night.pausedPositionSec ?? onsetPositionSec) - onsetPositionSec
       }
       caption={

@@ -8,12 +8,12 @@ import { TIMER_EXTENSION_MINUTES } from "../../../models/SleepTimer";
 import { timerServiceAtom } from "../atoms/timerAtoms";
 
 interface ExtendTimerButtonProps {
-  /** Receives the action of each press, and may delay or drop it. */
-  dispatchPress?(action: () => void): void;
+  /** Receives the action of each tap, and may delay or drop it. */
+  dispatchTap?(action: () => void): void;
 }
 
 export function ExtendTimerButton({
-  dispatchPress = (action) => action(),
+  dispatchTap = (action) => action(),
 }: ExtendTimerButtonProps): ReactElement {
   const { t } = useTranslation("timer");
   const { haptics } = useServiceContext().platform;
@@ -28,7 +28,7 @@ export function ExtendTimerButton({
     <Button
       variant="tonal"
       label={t("extend", { minutes: TIMER_EXTENSION_MINUTES })}
-      onPress={() => dispatchPress(extendTimer)}
+      onPress={() => dispatchTap(extendTimer)}
     />
   );
 }

@@ -34,7 +34,7 @@ async function pressDownload(hosting?: Parameters<typeof hostBookFiles>[2]) {
 }
 
 describe("the record", () => {
-  it("shows the description, the sections and the download size", async () => {
+  test("shows the description, the sections and the download size", async () => {
     await openCatalogBook();
 
     for (const text of [
@@ -47,7 +47,7 @@ describe("the record", () => {
     }
   });
 
-  it("shows the rest of a long description on More", async () => {
+  test("shows the rest of a long description on More", async () => {
     await openCatalogBook({
       description: `${"A garden. ".repeat(40)}The end.`,
     });
@@ -58,7 +58,7 @@ describe("the record", () => {
     expect(screen.getByText(/The end/)).toBeOnTheScreen();
   });
 
-  it("links to the source", async () => {
+  test("links to the source", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await openCatalogBook();
 
@@ -67,7 +67,7 @@ describe("the record", () => {
     expect(openUrl).toHaveBeenCalledWith(BOOK.sourceUrl);
   });
 
-  it.each([
+  test.each([
     ["no sections", { sections: [] }],
     ["a link that is not HTTP", { sourceUrl: "tel:5550100" }],
   ])("is an error with Retry when it has %s", async (_, changes) => {
@@ -82,7 +82,7 @@ describe("the record", () => {
 });
 
 describe("Download", () => {
-  it("shows the state of each section", async () => {
+  test("shows the state of each section", async () => {
     await pressDownload({ stallingIndexes: [1, 2] });
 
     expect(screen.getByText("Downloading 2 of 4")).toBeOnTheScreen();
@@ -93,13 +93,13 @@ describe("Download", () => {
     ).toEqual(["Downloaded", "Downloading", "Downloading", "Waiting"]);
   });
 
-  it("offers no Play before the first section has arrived", async () => {
+  test("offers no Play before the first section has arrived", async () => {
     await pressDownload({ stallingIndexes: [0] });
 
     expect(screen.queryByText("Play now")).toBeNull();
   });
 
-  it("plays while later sections are downloading", async () => {
+  test("plays while later sections are downloading", async () => {
     const app = await pressDownload({ stallingIndexes: [1, 2] });
 
     await pressControl("Play now");
@@ -107,7 +107,7 @@ describe("Download", () => {
     expect(app.platform.audioEngine.isPlaying()).toBe(true);
   });
 
-  it("is offered again after an early cancellation", async () => {
+  test("is offered again after an early cancellation", async () => {
     await pressDownload({ stallingIndexes: [0, 1] });
 
     await pressControl("Cancel download");
@@ -115,7 +115,7 @@ describe("Download", () => {
     expect(screen.getByText(DOWNLOAD_LABEL)).toBeOnTheScreen();
   });
 
-  it("finishes on Retry after it has failed", async () => {
+  test("finishes on Retry after it has failed", async () => {
     const app = await pressDownload({ sectionBodies: { 2: null } });
     await advanceThroughRetries(app);
     expect(screen.getByText("Download failed")).toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe("Download", () => {
     expect(screen.getByText("In Library")).toBeOnTheScreen();
   });
 
-  it("says when the book does not fit", async () => {
+  test("says when the book does not fit", async () => {
     const app = await openCatalogBook();
     app.platform.fileSystem.setFreeBytes(0);
 

@@ -52,7 +52,7 @@ function overrideSearchPage({ platform }: TestApp, partial: boolean) {
 }
 
 describe("browsing", () => {
-  it("asks for sign-in, and shows books afterwards", async () => {
+  test("asks for sign-in, and shows books afterwards", async () => {
     const app = await launchApp();
     await renderApp(app);
     await openTab("Discover");
@@ -63,7 +63,7 @@ describe("browsing", () => {
     expect(await findBook("Walden")).toBeOnTheScreen();
   });
 
-  it("opens on bedtime books, with title, author and duration", async () => {
+  test("opens on bedtime books, with title, author and duration", async () => {
     await openDiscover();
 
     expect(screen.getByText("Gentle reads for tonight")).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe("browsing", () => {
     );
   });
 
-  it("shows the books of the selected category", async () => {
+  test("shows the books of the selected category", async () => {
     await openDiscover();
 
     await pressControl("Mystery");
@@ -81,7 +81,7 @@ describe("browsing", () => {
     expect(queryBook("Walden")).toBeNull();
   });
 
-  it("filters by the selected language", async () => {
+  test("filters by the selected language", async () => {
     await openDiscover();
     await pressControl("All");
 
@@ -92,7 +92,7 @@ describe("browsing", () => {
     expect(queryBook("Walden")).toBeNull();
   });
 
-  it("shows a book's download, and marks the book when it is done", async () => {
+  test("shows a book's download, and marks the book when it is done", async () => {
     const app = await openDiscover();
 
     const walden = await startDownload(
@@ -108,7 +108,7 @@ describe("browsing", () => {
 });
 
 describe("search", () => {
-  it("sends one request for quickly typed text, across all categories", async () => {
+  test("sends one request for quickly typed text, across all categories", async () => {
     const app = await openDiscover();
 
     ["mo", "moo", " moon "].forEach(typeSearchText);
@@ -119,16 +119,21 @@ describe("search", () => {
     ]);
   });
 
-  it.each(["m", "🌙"])("needs more than the one character %s", async (text) => {
-    const app = await openDiscover();
+  test.each(["m", "🌙"])(
+    "needs more than the one character %s",
+    async (text) => {
+      const app = await openDiscover();
 
-    typeSearchText(text);
+      typeSearchText(text);
 
-    expect(await screen.findByText(/at least 2 characters/)).toBeOnTheScreen();
-    expect(listSearchQueries(app)).toHaveLength(1);
-  });
+      expect(
+        await screen.findByText(/at least 2 characters/),
+      ).toBeOnTheScreen();
+      expect(listSearchQueries(app)).toHaveLength(1);
+    },
+  );
 
-  it("never lets a late response replace a newer one", async () => {
+  test("never lets a late response replace a newer one", async () => {
     const app = await openDiscover();
     app.platform.server.setLatency(5000);
     typeSearchText("heidi");
@@ -143,7 +148,7 @@ describe("search", () => {
     expect(queryBook("Heidi")).toBeNull();
   });
 
-  it("offers all languages when nothing matches", async () => {
+  test("offers all languages when nothing matches", async () => {
     await openDiscover();
     typeSearchText("candide");
 
@@ -152,7 +157,7 @@ describe("search", () => {
     expect(await findBook("Candide")).toBeOnTheScreen();
   });
 
-  it("returns to the browsed category when the field is cleared", async () => {
+  test("returns to the browsed category when the field is cleared", async () => {
     await openDiscover();
     await pressControl("Mystery");
     typeSearchText("walden");
@@ -165,7 +170,7 @@ describe("search", () => {
 });
 
 describe("paging", () => {
-  it("appends each page once, up to the last", async () => {
+  test("appends each page once, up to the last", async () => {
     const app = await openDiscover();
 
     await scrollToEnd();
@@ -175,7 +180,7 @@ describe("paging", () => {
     expect(listSearchQueries(app).map(({ page }) => page)).toEqual([1, 2]);
   });
 
-  it("shows a book once when two pages hold it", async () => {
+  test("shows a book once when two pages hold it", async () => {
     overrideSearchPage(await openDiscover(), false);
 
     await scrollToEnd();
@@ -183,7 +188,7 @@ describe("paging", () => {
     expect(screen.getAllByRole("button", { name: /Walden/ })).toHaveLength(1);
   });
 
-  it("keeps the loaded books and offers Retry when the next page fails", async () => {
+  test("keeps the loaded books and offers Retry when the next page fails", async () => {
     const app = await openDiscover();
     setSearchFailing(app);
     await scrollToEnd();
@@ -197,7 +202,7 @@ describe("paging", () => {
 });
 
 describe("errors", () => {
-  it("loads the books on Retry", async () => {
+  test("loads the books on Retry", async () => {
     const app = await openDiscover(setSearchFailing);
     expect(screen.getByText("Couldn’t load books")).toBeOnTheScreen();
 
@@ -207,7 +212,7 @@ describe("errors", () => {
     expect(queryBook("Walden")).toBeOnTheScreen();
   });
 
-  it("replaces the skeleton with an error after 15 s", async () => {
+  test("replaces the skeleton with an error after 15 s", async () => {
     const app = await openDiscover(({ platform }) =>
       platform.server.setLatency(60_000),
     );
@@ -219,13 +224,13 @@ describe("errors", () => {
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   });
 
-  it("says when the Internet Archive's books are missing", async () => {
+  test("says when the Internet Archive's books are missing", async () => {
     await openDiscover((app) => overrideSearchPage(app, true));
 
     expect(screen.getByRole("alert")).toHaveTextContent(/Internet Archive/);
   });
 
-  it("loads the books when the connection is back", async () => {
+  test("loads the books when the connection is back", async () => {
     const app = await openDiscover((launchedApp) =>
       setOnline(launchedApp, false),
     );
@@ -235,7 +240,7 @@ describe("errors", () => {
     expect(await findBook("Walden")).toBeOnTheScreen();
   });
 
-  it("returns to sign-in after a 401", async () => {
+  test("returns to sign-in after a 401", async () => {
     await openDiscover(({ platform }) =>
       platform.server.overrideResponse(
         SEARCH_ENDPOINT,
@@ -247,7 +252,7 @@ describe("errors", () => {
   });
 });
 
-it("continues a search that the Library had no match for", async () => {
+test("continues a search that the Library had no match for", async () => {
   const app = await launchApp();
   await signInTestAccount(app);
   await addBook(app);

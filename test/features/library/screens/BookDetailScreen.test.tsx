@@ -21,7 +21,7 @@ async function selectBookmarkAction(name: string) {
   await pressControl(name);
 }
 
-it("plays a pressed chapter", async () => {
+test("plays a pressed chapter", async () => {
   const { player } = await openBookDetail();
 
   await pressControl(/^2\. Chapter 2/);
@@ -30,7 +30,7 @@ it("plays a pressed chapter", async () => {
   expect(player.getPositionSec()).toBe(3600);
 });
 
-it("plays a finished book again from its start", async () => {
+test("plays a finished book again from its start", async () => {
   const { player } = await openBookDetail({
     finishedAt: "2027-01-02T00:00:00Z",
   });
@@ -41,7 +41,7 @@ it("plays a finished book again from its start", async () => {
   expect(player.getPositionSec()).toBe(0);
 });
 
-it("seeks to a pressed bookmark without starting playback", async () => {
+test("seeks to a pressed bookmark without starting playback", async () => {
   const { player } = await openBookDetail();
   await pressControl("Bookmarks");
 
@@ -51,7 +51,7 @@ it("seeks to a pressed bookmark without starting playback", async () => {
   expect(player.getPlaybackState().isPlaying).toBe(false);
 });
 
-it("shows a bookmark's edited note", async () => {
+test("shows a bookmark's edited note", async () => {
   await openBookDetail();
   await selectBookmarkAction("Edit note");
 
@@ -61,7 +61,7 @@ it("shows a bookmark's edited note", async () => {
   expect(screen.getByRole("button", { name: "The boat" })).toBeOnTheScreen();
 });
 
-it("deletes a bookmark", async () => {
+test("deletes a bookmark", async () => {
   await openBookDetail();
 
   await selectBookmarkAction("Delete bookmark");
@@ -69,7 +69,7 @@ it("deletes a bookmark", async () => {
   expect(screen.getByText("No bookmarks yet")).toBeOnTheScreen();
 });
 
-it("restores a deleted bookmark on Undo", async () => {
+test("restores a deleted bookmark on Undo", async () => {
   await openBookDetail();
   await selectBookmarkAction("Delete bookmark");
 
@@ -78,7 +78,7 @@ it("restores a deleted bookmark on Undo", async () => {
   expect(screen.getByRole("button", { name: "The picnic" })).toBeOnTheScreen();
 });
 
-it("seeks to a pressed position history entry", async () => {
+test("seeks to a pressed position history entry", async () => {
   const { player, book } = await openBookDetail();
   await performAction(async () => {
     await player.restorePosition(book.id, 1200);
@@ -91,7 +91,7 @@ it("seeks to a pressed position history entry", async () => {
   expect(player.getPositionSec()).toBe(1200);
 });
 
-it("returns to the Library after the book is deleted", async () => {
+test("returns to the Library after the book is deleted", async () => {
   await openBookDetail();
   await pressControl("More options");
   await pressControl("Delete");

@@ -46,7 +46,7 @@ async function searchLibrary(query: string) {
   await enterText("Search by title or author", query);
 }
 
-it("shows only the books of the chosen filter", async () => {
+test("shows only the books of the chosen filter", async () => {
   await renderLibrary();
 
   await pressControl("Not started");
@@ -55,7 +55,7 @@ it("shows only the books of the chosen filter", async () => {
   expect(queryBook("Café")).toBeNull();
 });
 
-it("shows only the books that match a search", async () => {
+test("shows only the books that match a search", async () => {
   await renderLibrary();
 
   await searchLibrary("CAFE");
@@ -64,7 +64,7 @@ it("shows only the books that match a search", async () => {
   expect(queryBook("Emma")).toBeNull();
 });
 
-it("says when a search matches nothing", async () => {
+test("says when a search matches nothing", async () => {
   await renderLibrary();
 
   await searchLibrary("dracula");
@@ -72,7 +72,7 @@ it("says when a search matches nothing", async () => {
   expect(screen.getByText("No matching books")).toBeOnTheScreen();
 });
 
-it("loads the next page at the end of the list", async () => {
+test("loads the next page at the end of the list", async () => {
   const app = await launchApp();
   for (let index = 0; index < 40; index++) {
     await addBook(app);
@@ -86,7 +86,7 @@ it("loads the next page at the end of the list", async () => {
   expect(getList().props.data).toHaveLength(40);
 });
 
-it("shows the books after a failed read is retried", async () => {
+test("shows the books after a failed read is retried", async () => {
   const app = await launchApp();
   await addBook(app, { title: "Emma" });
   const executeSql = jest
@@ -100,7 +100,7 @@ it("shows the books after a failed read is retried", async () => {
   expect(queryBook("Emma")).toBeOnTheScreen();
 });
 
-it("shows the new title after a rename", async () => {
+test("shows the new title after a rename", async () => {
   await renderLibrary();
   await selectBookAction("Emma", "rename");
 
@@ -110,7 +110,7 @@ it("shows the new title after a rename", async () => {
   expect(queryBook("Emma, unabridged")).toBeOnTheScreen();
 });
 
-it("does not save an empty title", async () => {
+test("does not save an empty title", async () => {
   await renderLibrary();
   await selectBookAction("Emma", "rename");
 
@@ -120,7 +120,7 @@ it("does not save an empty title", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
-it.each([
+test.each([
   ["Cancel", 1],
   ["Delete book", 0],
 ])("asks before deleting, and %s leaves %i rows", async (answer, rowCount) => {
@@ -135,7 +135,7 @@ it.each([
 });
 
 describe("Continue card", () => {
-  it("follows the position while the book plays", async () => {
+  test("follows the position while the book plays", async () => {
     const app = await launchPlayingApp({ positionSec: 3540 });
     await renderApp(app);
 
@@ -145,7 +145,7 @@ describe("Continue card", () => {
     expect(screen.getByText("33% · 1 h 59 min left")).toBeOnTheScreen();
   });
 
-  it("resumes the book", async () => {
+  test("resumes the book", async () => {
     const app = await launchPlayingApp({ title: "Emma" });
     await app.player.pausePlayback();
     await renderApp(app);
@@ -157,7 +157,7 @@ describe("Continue card", () => {
 });
 
 describe("import", () => {
-  it("can be canceled from its progress card", async () => {
+  test("can be canceled from its progress card", async () => {
     const app = await renderLibrary();
     const finishImport = await startBlockedImport(app, [
       selectFixture("album-track-1.mp3"),
@@ -170,7 +170,7 @@ describe("import", () => {
     expect(queryBook("River Tales")).toBeNull();
   });
 
-  it("lists every skipped file", async () => {
+  test("lists every skipped file", async () => {
     const app = await renderLibrary();
     const fileNames = ["a.mp3", "b.mp3", "c.mp3", "d.mp3", "e.mp3"];
     await performAction(() => importFiles(app, fileNames.map(selectTextFile)));

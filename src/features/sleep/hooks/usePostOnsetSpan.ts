@@ -5,7 +5,7 @@ import type { PositionSpan } from "../../player/components/ChapterScrubber";
 import { eveningCardOfferAtom } from "../atoms/rewindAtoms";
 
 /** The part of the loaded book that played after the onset, while the Player offers the rewind. */
-export function useSleptThroughSpan(): PositionSpan | null {
+export function usePostOnsetSpan(): PositionSpan | null {
   const offer = useAtomValue(eveningCardOfferAtom);
   const loadedBookId = useAtomValue(loadedBookAtom)?.book.id;
   if (
