@@ -4,8 +4,8 @@ import { StatusBar } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LoadErrorState } from "../components/LoadErrorState";
-import { ScrollContent } from "../components/ScrollContent";
+import { ScrollContent } from "../components/layout/ScrollContent";
+import { LoadErrorState } from "../components/status/LoadErrorState";
 import { DARK_THEME } from "../theme/themes";
 
 interface FailureScreenProps {

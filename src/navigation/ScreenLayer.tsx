@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 
 import { openSheetCountAtom } from "../atoms/sheetAtoms";
-import { ToastHost } from "../components/ToastHost";
+import { ToastHost } from "../components/status/ToastHost";
 import { BEDSIDE_THEME } from "../theme/themes";
 import type { StackRoutes } from "./types";
 

@@ -7,7 +7,7 @@ import {
   signInDirectly,
   signInWithEmailedCode,
   submitEmail,
-} from "./support/signIn";
+} from "./support/signInActions";
 
 test.beforeEach(({ app }) => app.openTab("Settings"));
 

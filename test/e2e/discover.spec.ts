@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 
-import { searchBooks, setNetworkSwitch } from "./support/discover";
+import { searchBooks, setNetworkSwitch } from "./support/discoverActions";
 import { test } from "./support/fixtures";
 import type { PreviewPage } from "./support/PreviewPage";
-import { signInDirectly, signInWithEmailedCode } from "./support/signIn";
+import { signInDirectly, signInWithEmailedCode } from "./support/signInActions";
 
 function expectAudioToPass(app: PreviewPage, positionSec: number) {
   return expect

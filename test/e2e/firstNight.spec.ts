@@ -7,7 +7,7 @@ import {
   importFixtures,
   importLongBook,
 } from "./support/libraryActions";
-import { startNight } from "./support/playerSteps";
+import { startNight } from "./support/playerActions";
 import type { PreviewPage } from "./support/PreviewPage";
 
 const ONSET_MIN = 21;

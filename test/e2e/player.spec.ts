@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { PNG } from "pngjs";
 
 import { test } from "./support/fixtures";
-import { openPlayingPlayer } from "./support/playerSteps";
+import { openPlayingPlayer } from "./support/playerActions";
 
 const RGBA_LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722, 0];
 

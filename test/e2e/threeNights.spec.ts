@@ -2,9 +2,9 @@ import { expect } from "@playwright/test";
 
 import { test } from "./support/fixtures";
 import { getBookControl, importLongBook } from "./support/libraryActions";
-import { startNight } from "./support/playerSteps";
+import { startNight } from "./support/playerActions";
 import type { PreviewPage } from "./support/PreviewPage";
-import { signInWithEmailedCode } from "./support/signIn";
+import { signInWithEmailedCode } from "./support/signInActions";
 
 test.use({ contextOptions: { reducedMotion: "no-preference" } });
 

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import type { WatchStatus } from "../../src/core/platform/WatchConnection";
-import { openPlayingPlayer, startNight } from "../e2e/support/playerSteps";
+import { openPlayingPlayer, startNight } from "../e2e/support/playerActions";
 import { test } from "./support/fixtures";
 
 const WATCH_STATES: [WatchStatus, string][] = [

@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 
-import { searchBooks, setNetworkSwitch } from "../e2e/support/discover";
+import { searchBooks, setNetworkSwitch } from "../e2e/support/discoverActions";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
-import { signInDirectly } from "../e2e/support/signIn";
+import { signInDirectly } from "../e2e/support/signInActions";
 import { LONG_TITLE, test } from "./support/fixtures";
 
 const BOOK_URL = /discover\/book/;

@@ -1,4 +1,4 @@
-import { signInDirectly } from "../e2e/support/signIn";
+import { signInDirectly } from "../e2e/support/signInActions";
 import { test } from "./support/fixtures";
 
 test.beforeEach(async ({ app }) => {

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { openPlayingPlayer } from "../e2e/support/playerSteps";
+import { openPlayingPlayer } from "../e2e/support/playerActions";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
 import { LONG_TITLE, test } from "./support/fixtures";
 

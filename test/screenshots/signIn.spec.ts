@@ -1,7 +1,7 @@
 import { createErrorResponse } from "../../dev/fakes/server/routing";
 import type { ApiSchemas } from "../../src/core/api/ApiSchemas";
 import type { PreviewPage } from "../e2e/support/PreviewPage";
-import { enterCode, submitEmail } from "../e2e/support/signIn";
+import { enterCode, submitEmail } from "../e2e/support/signInActions";
 import { test } from "./support/fixtures";
 
 const EMAIL = "listener@example.com";

@@ -1,4 +1,4 @@
-import { openPlayingPlayer } from "../e2e/support/playerSteps";
+import { openPlayingPlayer } from "../e2e/support/playerActions";
 import { test } from "./support/fixtures";
 
 test("timer sheet", async ({ app, captureScreen }) => {

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { showToast } from "../../../atoms/toastAtoms";
-import { ActionRow } from "../../../components/ActionRow";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { Footnote } from "../../../components/Footnote";
-import { RowContent } from "../../../components/RowContent";
-import { RowGroup } from "../../../components/RowGroup";
-import { SectionTitle } from "../../../components/SectionTitle";
+import { ActionRow } from "../../../components/rows/ActionRow";
+import { Footnote } from "../../../components/rows/Footnote";
+import { RowContent } from "../../../components/rows/RowContent";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { hasErrorCode } from "../../../core/api/ApiError";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServiceContext } from "../../../hooks/useServiceContext";

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { InlineError } from "../../../components/InlineError";
+import { TextInput } from "../../../components/inputs/TextInput";
+import { InlineError } from "../../../components/status/InlineError";
 import { Text } from "../../../components/Text";
-import { TextInput } from "../../../components/TextInput";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { CODE_LENGTH, parseCodeInput } from "../services/signInRules";
 

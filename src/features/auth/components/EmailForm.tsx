@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { TextField } from "../../../components/TextField";
+import { TextField } from "../../../components/inputs/TextField";
 import { authServiceAtom, isSessionExpiredAtom } from "../atoms/authAtoms";
 import type { SentCode } from "../services/AuthService";
 import { describeRequestError } from "../services/errorMessages";

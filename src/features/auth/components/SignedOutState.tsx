@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
+import { EmptyState } from "../../../components/status/EmptyState";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { authServiceAtom, isSessionExpiredAtom } from "../atoms/authAtoms";
 

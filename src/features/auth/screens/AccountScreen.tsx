@@ -2,8 +2,8 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { accountEmailAtom, isSignedInAtom } from "../atoms/authAtoms";
 import { AccountDetails } from "../components/AccountDetails";
 import { SignedOutState } from "../components/SignedOutState";

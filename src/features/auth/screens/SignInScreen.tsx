@@ -6,7 +6,7 @@ import {
 import { useAtomValue } from "jotai";
 import { type ReactElement, useCallback, useState } from "react";
 
-import { StackScreen } from "../../../components/StackScreen";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { accountEmailAtom, isSignedInAtom } from "../atoms/authAtoms";
 import { CodeForm } from "../components/CodeForm";
 import { EmailForm } from "../components/EmailForm";

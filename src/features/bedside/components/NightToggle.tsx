@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Card } from "../../../components/Card";
-import { SwitchRow } from "../../../components/SwitchRow";
+import { SwitchRow } from "../../../components/rows/SwitchRow";
 import { useRunAction } from "../../../hooks/useRunAction";
 import {
   activeNightAtom,

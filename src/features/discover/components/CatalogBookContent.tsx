@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Linking, StyleSheet, View } from "react-native";
 
-import { BookHeader } from "../../../components/BookHeader";
+import { BookHeader } from "../../../components/book/BookHeader";
 import { Button } from "../../../components/Button";
-import { SectionTitle } from "../../../components/SectionTitle";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { Text } from "../../../components/Text";
 import type { CatalogBook } from "../../../core/api/catalogApi";
 import { formatDuration } from "../../../core/time/formatting";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BookCover } from "../../../components/cover/BookCover";
+import { BookCover } from "../../../components/book/BookCover";
 import { spacing } from "../../../theme/spacing";
 
 const CENTER_COVER_SIZE = 128;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BookRowContent } from "../../../components/BookRowContent";
+import { BookRowContent } from "../../../components/book/BookRowContent";
 import { Text } from "../../../components/Text";
 import type { CatalogBookSummary } from "../../../core/api/catalogApi";
 import { formatDuration } from "../../../core/time/formatting";

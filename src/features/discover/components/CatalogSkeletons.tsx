@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HEADER_COVER_SIZE } from "../../../components/BookHeader";
-import { BookListSkeleton } from "../../../components/BookListSkeleton";
-import { Skeleton, SkeletonGroup } from "../../../components/Skeleton";
+import { HEADER_COVER_SIZE } from "../../../components/book/BookHeader";
+import { BookListSkeleton } from "../../../components/book/BookListSkeleton";
+import { Skeleton, SkeletonGroup } from "../../../components/status/Skeleton";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { FEATURED_COVER_SIZE } from "./FeaturedBooks";
 

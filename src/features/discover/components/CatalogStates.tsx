@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
-import { LoadErrorState } from "../../../components/LoadErrorState";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { Banner } from "../../../components/status/Banner";
+import { EmptyState } from "../../../components/status/EmptyState";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import { hasErrorCode, isConnectionError } from "../../../core/api/ApiError";
 import { spacing } from "../../../theme/spacing";
 import { CatalogIllustration } from "./CatalogIllustration";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipRow } from "../../../components/ChipRow";
+import { ChipRow } from "../../../components/inputs/ChipRow";
 import { CATEGORY_IDS, type CategoryId } from "../../../core/api/catalogApi";
 
 interface CategoryChipsProps {

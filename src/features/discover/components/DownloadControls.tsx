@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
-import { InlineError } from "../../../components/InlineError";
+import { InlineError } from "../../../components/status/InlineError";
 import type { CatalogBook } from "../../../core/api/catalogApi";
 import { formatByteSize } from "../../../core/i18n/formatting";
 import { DiskFullError } from "../../../core/platform/FileSystem";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { BookCover } from "../../../components/cover/BookCover";
-import { SectionTitle } from "../../../components/SectionTitle";
+import { BookCover } from "../../../components/book/BookCover";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { Text } from "../../../components/Text";
 import type {
   CatalogBookSummary,

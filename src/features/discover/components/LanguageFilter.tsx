@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { OptionSheet } from "../../../components/OptionSheet";
+import { OptionSheet } from "../../../components/sheets/OptionSheet";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useSettings } from "../../../hooks/useSettings";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
+import { EmptyState } from "../../../components/status/EmptyState";
 import { useSettings } from "../../../hooks/useSettings";
 import type { CatalogFilter } from "../hooks/catalogQueries";
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../../components/Banner";
-import { BookListSkeleton } from "../../../components/BookListSkeleton";
+import { BookListSkeleton } from "../../../components/book/BookListSkeleton";
 import { Button } from "../../../components/Button";
+import { Banner } from "../../../components/status/Banner";
 import { spacing } from "../../../theme/spacing";
 import type { CatalogSearch } from "../hooks/catalogQueries";
 

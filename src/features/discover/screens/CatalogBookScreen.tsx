@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isOnlineAtom } from "../../../atoms/deviceAtoms";
-import { StackScreen } from "../../../components/StackScreen";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { isSignedInAtom } from "../../auth/atoms/authAtoms";
 import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
 import { CatalogBookContent } from "../components/CatalogBookContent";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { isOnlineAtom } from "../../../atoms/deviceAtoms";
-import { SearchField } from "../../../components/SearchField";
-import { TabScreen } from "../../../components/TabScreen";
+import { SearchField } from "../../../components/inputs/SearchField";
+import { TabScreen } from "../../../components/layout/TabScreen";
 import { Text } from "../../../components/Text";
 import type { CategoryId } from "../../../core/api/catalogApi";
 import { useSettings } from "../../../hooks/useSettings";

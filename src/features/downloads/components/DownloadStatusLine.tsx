@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { ProgressBar } from "../../../components/ProgressBar";
+import { ProgressBar } from "../../../components/status/ProgressBar";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { useDownloadStatusText } from "../hooks/useDownloadStatusText";

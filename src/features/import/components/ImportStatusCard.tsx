@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "../../../components/Icon";
-import { ProgressBar } from "../../../components/ProgressBar";
+import { ProgressBar } from "../../../components/status/ProgressBar";
 import { Text } from "../../../components/Text";
 import { importServiceAtom, importStateAtom } from "../atoms/importAtoms";
 import type { RunningImport } from "../services/ImportService";

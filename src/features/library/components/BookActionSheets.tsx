@@ -2,9 +2,9 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { MenuSheet } from "../../../components/MenuSheet";
-import { TextInputSheet } from "../../../components/TextInputSheet";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { MenuSheet } from "../../../components/sheets/MenuSheet";
+import { TextInputSheet } from "../../../components/sheets/TextInputSheet";
 import { MAX_TITLE_LENGTH } from "../../../core/bookTitles";
 import { getTrimmedLength } from "../../../core/textLength";
 import { useRunAction } from "../../../hooks/useRunAction";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { Icon } from "../../../components/Icon";
-import { ProgressBar } from "../../../components/ProgressBar";
+import { ProgressBar } from "../../../components/status/ProgressBar";
 import { Text } from "../../../components/Text";
 import { formatDuration } from "../../../core/time/formatting";
 import type { LibraryBook } from "../../../models/LibraryBook";

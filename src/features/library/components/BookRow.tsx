@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 
-import { BookRowContent } from "../../../components/BookRowContent";
+import { BookRowContent } from "../../../components/book/BookRowContent";
 import type { LibraryBook } from "../../../models/LibraryBook";
 import { DownloadStatusLine } from "../../downloads/components/DownloadStatusLine";
 import { useBookDownload } from "../../downloads/hooks/useBookDownload";

@@ -3,10 +3,10 @@ import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { ChipRow } from "../../../components/ChipRow";
-import { EmptyState } from "../../../components/EmptyState";
 import type { IconName } from "../../../components/Icon";
-import { LoadErrorState } from "../../../components/LoadErrorState";
+import { ChipRow } from "../../../components/inputs/ChipRow";
+import { EmptyState } from "../../../components/status/EmptyState";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import type { Chapter } from "../../../models/Chapter";
 import type { LibraryBook } from "../../../models/LibraryBook";
 import type { PositionHistoryKind } from "../../../models/PositionHistoryEntry";

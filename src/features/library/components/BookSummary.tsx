@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BookHeader } from "../../../components/BookHeader";
+import { BookHeader } from "../../../components/book/BookHeader";
 import { formatDuration } from "../../../core/time/formatting";
 import type { LibraryBook } from "../../../models/LibraryBook";
 import { spacing } from "../../../theme/spacing";

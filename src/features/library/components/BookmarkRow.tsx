@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/IconButton";
-import { MenuSheet } from "../../../components/MenuSheet";
+import { MenuSheet } from "../../../components/sheets/MenuSheet";
 import { formatBookPosition } from "../../../core/time/formatting";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { Bookmark } from "../../../models/Bookmark";
-import { BookmarkNoteSheet } from "../../player/components/BookmarkNoteSheet";
+import { BookmarkNoteSheet } from "../../player/components/sheets/BookmarkNoteSheet";
 import { libraryServiceAtom } from "../atoms/libraryAtoms";
 import { PositionRow } from "./PositionRow";
 

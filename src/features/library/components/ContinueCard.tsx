@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { BookCover } from "../../../components/book/BookCover";
 import { Card } from "../../../components/Card";
-import { BookCover } from "../../../components/cover/BookCover";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { useFontScale } from "../../../hooks/useFontScale";

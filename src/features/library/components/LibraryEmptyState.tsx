@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
+import { EmptyState } from "../../../components/status/EmptyState";
 import type { LibraryFilter } from "../../../models/LibraryBook";
 import { EmptyLibraryIllustration } from "./EmptyLibraryIllustration";
 

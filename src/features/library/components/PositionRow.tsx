@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "../../../components/Icon";
-import { RowContent } from "../../../components/RowContent";
+import { RowContent } from "../../../components/rows/RowContent";
 import { Touchable } from "../../../components/Touchable";
 import { formatLocalTime } from "../../../core/time/formatting";
 import { formatBookPosition } from "../../../core/time/formatting";

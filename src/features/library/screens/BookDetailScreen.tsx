@@ -8,11 +8,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
-import { LoadErrorState } from "../../../components/LoadErrorState";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { EmptyState } from "../../../components/status/EmptyState";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import { findLibraryBook } from "../../../core/database/repositories/libraryRepository";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import type { LibraryBook } from "../../../models/LibraryBook";

@@ -4,11 +4,11 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { BookListSkeleton } from "../../../components/BookListSkeleton";
-import { ChipRow } from "../../../components/ChipRow";
-import { LoadErrorState } from "../../../components/LoadErrorState";
-import { SearchField } from "../../../components/SearchField";
-import { TabScreen } from "../../../components/TabScreen";
+import { BookListSkeleton } from "../../../components/book/BookListSkeleton";
+import { ChipRow } from "../../../components/inputs/ChipRow";
+import { SearchField } from "../../../components/inputs/SearchField";
+import { TabScreen } from "../../../components/layout/TabScreen";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { LibraryBook, LibraryFilter } from "../../../models/LibraryBook";
 import { spacing } from "../../../theme/spacing";

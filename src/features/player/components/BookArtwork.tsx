@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BookCover } from "../../../components/cover/BookCover";
+import { BookCover } from "../../../components/book/BookCover";
 import { Text } from "../../../components/Text";
 import type { Book } from "../../../models/Book";
 import { cornerRadius, spacing } from "../../../theme/spacing";

@@ -15,8 +15,8 @@ import type { Bookmark } from "../../../models/Bookmark";
 import { usePlayerCommand } from "../hooks/usePlayerCommand";
 import { addBookmark } from "../services/bookmarking";
 import type { PlayerService } from "../services/PlayerService";
-import { BookmarkNoteSheet } from "./BookmarkNoteSheet";
 import { PlayerAction } from "./PlayerAction";
+import { BookmarkNoteSheet } from "./sheets/BookmarkNoteSheet";
 
 /** One press saves the bookmark. The note is offered in a toast, so no keyboard opens unasked. */
 export function BookmarkAction({ bookId }: { bookId: string }): ReactElement {

@@ -7,7 +7,7 @@ import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import type { Chapter } from "../../../models/Chapter";
 import { spacing } from "../../../theme/spacing";
-import { ChapterSheet } from "./ChapterSheet";
+import { ChapterSheet } from "./sheets/ChapterSheet";
 
 interface ChapterButtonProps {
   chapters: Chapter[];

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
-import { Slider } from "../../../components/Slider";
+import { Slider } from "../../../components/inputs/Slider";
 import { Text } from "../../../components/Text";
 import { getBookEndSec } from "../../../core/chapters";
 import { formatDuration, formatTimecode } from "../../../core/time/formatting";

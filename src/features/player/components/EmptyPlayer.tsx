@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { EmptyState } from "../../../components/status/EmptyState";
 
 /** The Player after its book was deleted. */
 export function EmptyPlayer(): ReactElement {

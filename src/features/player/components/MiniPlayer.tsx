@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { BookCover } from "../../../components/cover/BookCover";
-import { ProgressBar } from "../../../components/ProgressBar";
+import { BookCover } from "../../../components/book/BookCover";
+import { ProgressBar } from "../../../components/status/ProgressBar";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { getChapterEndSec } from "../../../core/chapters";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/IconButton";
 import { playbackStateAtom } from "../atoms/playerAtoms";
 import { usePlayerCommand } from "../hooks/usePlayerCommand";
-import { RestartSheet } from "./RestartSheet";
+import { RestartSheet } from "./sheets/RestartSheet";
 
 interface PlayPauseButtonProps extends Pick<
   ComponentProps<typeof IconButton>,

@@ -4,8 +4,8 @@ import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isOnlineAtom } from "../../../atoms/deviceAtoms";
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { Banner } from "../../../components/status/Banner";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { audioRouteAtom, playbackStateAtom } from "../atoms/playerAtoms";
 import { usePlayerCommand } from "../hooks/usePlayerCommand";

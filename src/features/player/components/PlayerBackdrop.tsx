@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { getCoverStyle } from "../../../components/cover/coverStyle";
+import { getCoverStyle } from "../../../components/book/coverStyle";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import type { Book } from "../../../models/Book";
 

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/IconButton";
-import { MenuSheet } from "../../../components/MenuSheet";
+import { MenuSheet } from "../../../components/sheets/MenuSheet";
 import type { Book } from "../../../models/Book";
 import { spacing } from "../../../theme/spacing";
 import { OutputChip } from "./OutputChip";
-import { VolumeSheet } from "./VolumeSheet";
+import { VolumeSheet } from "./sheets/VolumeSheet";
 
 export function PlayerHeader({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation(["player", "common"]);

@@ -6,7 +6,7 @@ import { Text } from "../../../components/Text";
 import { formatSpeed } from "../../../core/i18n/formatting";
 import { playerServiceAtom, speedAtom } from "../atoms/playerAtoms";
 import { PlayerAction } from "./PlayerAction";
-import { SpeedSheet } from "./SpeedSheet";
+import { SpeedSheet } from "./sheets/SpeedSheet";
 
 export function SpeedAction(): ReactElement {
   const { t } = useTranslation("player");

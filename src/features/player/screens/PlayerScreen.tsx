@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../../../components/Icon";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { useToastOffset } from "../../../hooks/useToastOffset";
 import { spacing } from "../../../theme/spacing";
 import { currentChapterAtom, loadedBookAtom } from "../atoms/playerAtoms";

@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NavigationRow } from "../../../components/NavigationRow";
-import { RowGroup } from "../../../components/RowGroup";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { useSettings } from "../../../hooks/useSettings";
 import type { Appearance } from "../../../models/Settings";
 import {

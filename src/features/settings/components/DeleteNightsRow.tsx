@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../../atoms/toastAtoms";
-import { ActionRow } from "../../../components/ActionRow";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { ActionRow } from "../../../components/rows/ActionRow";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { nightServiceAtom } from "../../sleep/atoms/nightAtoms";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import { showToast } from "../../../atoms/toastAtoms";
-import { SwitchRow } from "../../../components/SwitchRow";
+import { SwitchRow } from "../../../components/rows/SwitchRow";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { useSettings } from "../../../hooks/useSettings";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet } from "react-native";
 
-import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { BottomSheet } from "../../../components/sheets/BottomSheet";
 import { Text } from "../../../components/Text";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { spacing } from "../../../theme/spacing";

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from "react";
 
-import { NavigationRow } from "../../../components/NavigationRow";
-import { type Option, OptionSheet } from "../../../components/OptionSheet";
-import type { RowLabels } from "../../../components/RowContent";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
+import type { RowLabels } from "../../../components/rows/RowContent";
+import {
+  type Option,
+  OptionSheet,
+} from "../../../components/sheets/OptionSheet";
 
 interface OptionRowProps<Value> extends RowLabels {
   options: Option<Value>[];

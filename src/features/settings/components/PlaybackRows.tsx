@@ -3,13 +3,13 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { updateSettings } from "../../../atoms/settingsAtoms";
-import { NavigationRow } from "../../../components/NavigationRow";
-import { RowGroup } from "../../../components/RowGroup";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { formatSpeed } from "../../../core/i18n/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { useSettings } from "../../../hooks/useSettings";
 import { SKIP_OPTIONS_SEC } from "../../../models/Settings";
-import { SpeedSheet } from "../../player/components/SpeedSheet";
+import { SpeedSheet } from "../../player/components/sheets/SpeedSheet";
 import { OptionRow } from "./OptionRow";
 
 /** The most used playback settings, followed by the rows in `children`. */

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { RowContent } from "../../../components/RowContent";
+import { RowContent } from "../../../components/rows/RowContent";
 import { formatByteSize } from "../../../core/i18n/formatting";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { measureStorage } from "../services/storageUsage";

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppLogo } from "../../../components/AppLogo";
-import { Footnote } from "../../../components/Footnote";
-import { NavigationRow } from "../../../components/NavigationRow";
-import { RowGroup } from "../../../components/RowGroup";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Footnote } from "../../../components/rows/Footnote";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { Text } from "../../../components/Text";
 import { APP_VERSION } from "../../../core/appVersion";
 import { spacing } from "../../../theme/spacing";

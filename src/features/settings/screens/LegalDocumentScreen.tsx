@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../../components/Card";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 

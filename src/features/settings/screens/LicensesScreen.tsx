@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Card } from "../../../components/Card";
-import { NavigationRow } from "../../../components/NavigationRow";
-import { StackScreen } from "../../../components/StackScreen";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { LicenseSheet } from "../components/LicenseSheet";

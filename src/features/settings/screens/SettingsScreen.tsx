@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
 import { watchStatusAtom } from "../../../atoms/deviceAtoms";
-import { NavigationRow } from "../../../components/NavigationRow";
-import { RowGroup } from "../../../components/RowGroup";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { SectionTitle } from "../../../components/SectionTitle";
-import { TabScreen } from "../../../components/TabScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { TabScreen } from "../../../components/layout/TabScreen";
+import { NavigationRow } from "../../../components/rows/NavigationRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { SubscriptionLink } from "../../subscription/components/SubscriptionLink";
 import { AppRows } from "../components/AppRows";
 import { EveningReminderRow } from "../components/EveningReminderRow";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Footnote } from "../../../components/Footnote";
-import { RowGroup } from "../../../components/RowGroup";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { SectionTitle } from "../../../components/SectionTitle";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Footnote } from "../../../components/rows/Footnote";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { useSettings } from "../../../hooks/useSettings";
 import { AutoTimerSettings } from "../../timer/components/AutoTimerSettings";
 import { DeleteNightsRow } from "../components/DeleteNightsRow";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Card } from "../../../components/Card";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Banner } from "../../../components/status/Banner";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { SpeakerIllustration } from "../components/SpeakerIllustration";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { BookCover } from "../../../components/book/BookCover";
 import { Card } from "../../../components/Card";
-import { BookCover } from "../../../components/cover/BookCover";
-import { RowContent } from "../../../components/RowContent";
-import { RowGroup } from "../../../components/RowGroup";
+import { RowContent } from "../../../components/rows/RowContent";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { Text } from "../../../components/Text";
 import { findChapterAt } from "../../../core/chapters";
 import { formatBookPosition } from "../../../core/time/formatting";

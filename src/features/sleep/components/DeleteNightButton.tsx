@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { IconButton } from "../../../components/IconButton";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { nightServiceAtom } from "../atoms/nightAtoms";
 

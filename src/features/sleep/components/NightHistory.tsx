@@ -5,9 +5,9 @@ import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native";
 
-import { EmptyState } from "../../../components/EmptyState";
-import { LoadErrorState } from "../../../components/LoadErrorState";
-import { SectionTitle } from "../../../components/SectionTitle";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
+import { EmptyState } from "../../../components/status/EmptyState";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import type { Night, NightHistoryEntry } from "../../../models/Night";
 import { spacing } from "../../../theme/spacing";
 import { useNightHistory } from "../hooks/nightQueries";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "../../../components/EmptyState";
-import { LoadErrorState } from "../../../components/LoadErrorState";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { EmptyState } from "../../../components/status/EmptyState";
+import { LoadErrorState } from "../../../components/status/LoadErrorState";
 import { useNightDetail } from "../hooks/nightQueries";
 import type { NightDetail } from "../services/nightDetail";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RowContent } from "../../../components/RowContent";
-import { RowGroup } from "../../../components/RowGroup";
+import { RowContent } from "../../../components/rows/RowContent";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { formatDuration } from "../../../core/time/formatting";
 import type { NightDetail } from "../services/nightDetail";
 import { BookPositionCard } from "./BookPositionCard";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SectionTitle } from "../../../components/SectionTitle";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { formatDuration } from "../../../core/time/formatting";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useRecentNightsSummary } from "../hooks/nightQueries";

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { Banner } from "../../../components/status/Banner";
 import { formatBookPosition } from "../../../core/time/formatting";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { loadedBookAtom } from "../../player/atoms/playerAtoms";

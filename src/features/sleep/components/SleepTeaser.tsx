@@ -6,7 +6,7 @@ import { useTheme } from "react-native-paper";
 
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/spacing";
 import { EXAMPLE_CHART_MODEL } from "./chart/exampleChartModel";

@@ -9,8 +9,8 @@ import { StyleSheet, View } from "react-native";
 
 import { currentMinuteMsAtom } from "../../../atoms/deviceAtoms";
 import { Button } from "../../../components/Button";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { Text } from "../../../components/Text";
 import { MINUTES_PER_HOUR } from "../../../core/time/constants";
 import { formatDuration } from "../../../core/time/formatting";

@@ -10,8 +10,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { Night } from "../../../models/Night";

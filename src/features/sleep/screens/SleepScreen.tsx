@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { isPremiumAtom } from "../../../atoms/premiumAtoms";
-import { TabScreen } from "../../../components/TabScreen";
+import { TabScreen } from "../../../components/layout/TabScreen";
 import { spacing } from "../../../theme/spacing";
 import { rewindOfferAtom } from "../atoms/rewindAtoms";
 import { NightHistory } from "../components/NightHistory";

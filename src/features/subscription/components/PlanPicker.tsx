@@ -4,9 +4,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
-import { Skeleton } from "../../../components/Skeleton";
+import { Banner } from "../../../components/status/Banner";
+import { Skeleton } from "../../../components/status/Skeleton";
 import type { PlanId } from "../../../models/Entitlement";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { isSignedInAtom } from "../../auth/atoms/authAtoms";

@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { Banner } from "../../../components/status/Banner";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import type { PlanId } from "../../../models/Entitlement";
 import type { Plan } from "../../../models/Plan";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../../components/Banner";
+import { Banner } from "../../../components/status/Banner";
 import { spacing } from "../../../theme/spacing";
 
 /** Goes above a screen's scrolling body, so that it is visible at any scroll position. */

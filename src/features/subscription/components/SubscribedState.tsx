@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppLogo } from "../../../components/AppLogo";
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Banner } from "../../../components/status/Banner";
+import { EmptyState } from "../../../components/status/EmptyState";
 import { usePremiumSummary } from "../hooks/usePremiumSummary";
 
 export function SubscribedState(): ReactElement {

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { Banner } from "../../../components/status/Banner";
 import { spacing } from "../../../theme/spacing";
 import { isSessionExpiredAtom } from "../../auth/atoms/authAtoms";
 import { premiumStatusAtom } from "../atoms/subscriptionAtoms";

@@ -4,13 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 
-import { ActionRow } from "../../../components/ActionRow";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { RowGroup } from "../../../components/RowGroup";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { SectionTitle } from "../../../components/SectionTitle";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { ActionRow } from "../../../components/rows/ActionRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useSignInRedirect } from "../../auth/hooks/useSignInRedirect";
 import { premiumStatusAtom } from "../atoms/subscriptionAtoms";

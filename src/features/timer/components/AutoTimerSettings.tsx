@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "../../../components/Icon";
-import { RowGroup } from "../../../components/RowGroup";
-import { SwitchRow } from "../../../components/SwitchRow";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SwitchRow } from "../../../components/rows/SwitchRow";
 import { Text } from "../../../components/Text";
 import { MS_PER_DAY, MS_PER_MINUTE } from "../../../core/time/constants";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useSettings } from "../../../hooks/useSettings";
 import { spacing } from "../../../theme/spacing";
-import { Stepper } from "../../player/components/Stepper";
+import { Stepper } from "../../player/components/inputs/Stepper";
 
 const STEP_MINUTES = 30;
 const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { Button } from "../../../components/Button";
-import { TextField } from "../../../components/TextField";
+import { TextField } from "../../../components/inputs/TextField";
 import type { TimerSelection } from "../../../models/Settings";
 import {
   isValidTimerLength,

@@ -10,7 +10,7 @@ import {
   displayedPositionSecAtom,
   speedAtom,
 } from "../../player/atoms/playerAtoms";
-import { Tile, TileGrid } from "../../player/components/TileGrid";
+import { Tile, TileGrid } from "../../player/components/inputs/TileGrid";
 import { getListeningTimeSec } from "../../player/services/listeningTime";
 
 const PRESET_MINUTES = [5, 10, 15, 30, 45, 60, 90];

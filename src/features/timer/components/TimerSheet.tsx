@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { BottomSheet } from "../../../components/sheets/BottomSheet";
 import { Text } from "../../../components/Text";
 import type { TimerSelection } from "../../../models/Settings";
 import { spacing } from "../../../theme/spacing";

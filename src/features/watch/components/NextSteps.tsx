@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { RowGroup } from "../../../components/RowGroup";
+import { RowGroup } from "../../../components/rows/RowGroup";
 import { Text } from "../../../components/Text";
 import type { WatchStatus } from "../../../core/platform/WatchConnection";
 import { spacing } from "../../../theme/spacing";

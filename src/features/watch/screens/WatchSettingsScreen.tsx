@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import { watchStatusAtom } from "../../../atoms/deviceAtoms";
-import { RowContent } from "../../../components/RowContent";
-import { RowGroup } from "../../../components/RowGroup";
-import { ScrollContent } from "../../../components/ScrollContent";
-import { SectionTitle } from "../../../components/SectionTitle";
-import { StackScreen } from "../../../components/StackScreen";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { RowContent } from "../../../components/rows/RowContent";
+import { RowGroup } from "../../../components/rows/RowGroup";
+import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { NextSteps } from "../components/NextSteps";
 import { WatchStatusCard } from "../components/WatchStatusCard";
 

@@ -7,7 +7,7 @@ import {
   hostBookFiles,
 } from "../../../support/downloads";
 import { pressControl } from "../../../support/renderApp";
-import { openDiscover } from "../support";
+import { openDiscover } from "../discoverScenarios";
 
 const [BOOK] = FAKE_CATALOG;
 const BOOK_ENDPOINT = "GET /discover/book/librivox/1";

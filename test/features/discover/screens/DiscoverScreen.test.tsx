@@ -18,7 +18,7 @@ import {
   openDiscover,
   SEARCH_ENDPOINT,
   typeSearchText,
-} from "../support";
+} from "../discoverScenarios";
 
 // The search debounce and the list's render batches run on JS timers.
 jest.useFakeTimers();

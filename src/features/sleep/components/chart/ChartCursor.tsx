@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useTheme } from "react-native-paper";
 
-import { createAdjustableProps } from "../../../../components/adjustableProps";
+import { createAdjustableProps } from "../../../../components/inputs/adjustableProps";
 import { clampNumber } from "../../../../core/math";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
 import { MARKER_ROW_HEIGHT, TIME_ROW_HEIGHT } from "./chartLayout";
