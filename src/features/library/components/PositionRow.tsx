@@ -5,8 +5,10 @@ import { StyleSheet, View } from "react-native";
 import type { IconName } from "../../../components/Icon";
 import { RowContent } from "../../../components/rows/RowContent";
 import { Touchable } from "../../../components/Touchable";
-import { formatLocalTime } from "../../../core/time/formatting";
-import { formatBookPosition } from "../../../core/time/formatting";
+import {
+  formatBookPosition,
+  formatLocalTime,
+} from "../../../core/time/formatting";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { spacing } from "../../../theme/spacing";

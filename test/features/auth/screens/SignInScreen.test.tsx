@@ -4,8 +4,7 @@ import { fetchEmailedCode } from "../../../../dev/developmentApi";
 import { createErrorResponse } from "../../../../dev/fakes/server/routing";
 import { TEST_EMAIL } from "../../../../dev/samples/testLogin";
 import { isSignedIn } from "../../../support/accountScenarios";
-import { enterText } from "../../../support/renderApp";
-import { pressControl } from "../../../support/renderApp";
+import { enterText, pressControl } from "../../../support/renderApp";
 import { openSettings } from "../../../support/settingsNavigation";
 import {
   advanceMinutes,

@@ -7,8 +7,7 @@ import {
   selectTextFile,
   startBlockedImport,
 } from "../../../support/importFiles";
-import { enterText } from "../../../support/renderApp";
-import { pressControl, renderApp } from "../../../support/renderApp";
+import { enterText, pressControl, renderApp } from "../../../support/renderApp";
 import {
   addBook,
   advanceMinutes,
