@@ -8,7 +8,7 @@ import { ReadAheadTokenizer } from "strtok3";
 
 import { measureDurationSec } from "./frameCounting";
 import { parseAdtsHeader, parseMp3Header } from "./frameHeaders";
-import { findFirstMp3Frame } from "./mp3Start";
+import { findFirstMp3Frame, hasText } from "./mp3Start";
 import {
   type ByteSource,
   MAX_READ_BYTES,
@@ -17,21 +17,44 @@ import {
 
 /** ID3v1 and APE tags without a cover follow the audio within this size. */
 const MAX_TRAILING_TAG_BYTES = 1024;
+const ID3V1_TAG_BYTES = 128;
 
-/** Parses the part of `source` that starts at `startPosition`. */
-async function parseFromPosition(
+function sliceSource(
   source: ByteSource,
   startPosition: number,
+  endPosition: number,
+): ByteSource {
+  return {
+    sizeBytes: endPosition - startPosition,
+    readBytes: (position, length) =>
+      source.readBytes(startPosition + position, length),
+  };
+}
+
+/** Returns `source` without the leading or trailing bytes that caused `error`, or null if it has none. */
+async function trimSource(
+  source: ByteSource,
+  error: unknown,
+): Promise<ByteSource | null> {
+  if (error instanceof CouldNotDetermineFileTypeError) {
+    const frame = await findFirstMp3Frame(source);
+    return frame && sliceSource(source, frame.position, source.sizeBytes);
+  }
+  // MP3 tag editors also append this tag to MP4 files, where it reads as a corrupt atom.
+  const tagPosition = source.sizeBytes - ID3V1_TAG_BYTES;
+  const hasId3v1Tag =
+    tagPosition > 0 &&
+    hasText(await source.readBytes(tagPosition, ID3V1_TAG_BYTES), 0, "TAG");
+  return hasId3v1Tag ? sliceSource(source, 0, tagPosition) : null;
+}
+
+async function parseSource(
+  source: ByteSource,
   options: IOptions,
 ): Promise<IAudioMetadata> {
-  const tokenizer = new ReadAheadTokenizer(
-    new StoredFileTokenizer({
-      sizeBytes: source.sizeBytes - startPosition,
-      readBytes: (position, length) =>
-        source.readBytes(startPosition + position, length),
-    }),
-    { maxWindowSize: MAX_READ_BYTES },
-  );
+  const tokenizer = new ReadAheadTokenizer(new StoredFileTokenizer(source), {
+    maxWindowSize: MAX_READ_BYTES,
+  });
   try {
     return await parseFromTokenizer(tokenizer, options);
   } finally {
@@ -64,21 +87,18 @@ async function verifyDurationSec(
     : format.duration;
 }
 
-/** Runs music-metadata, and also handles the files that were cut or concatenated without an audio editor. */
+/** Runs music-metadata, and also handles the files that were cut, concatenated or tagged with the wrong tool. */
 export async function parseAudio(
   source: ByteSource,
   options: IOptions,
 ): Promise<IAudioMetadata> {
-  const metadata = await parseFromPosition(source, 0, options).catch(
+  const metadata = await parseSource(source, options).catch(
     async (error: unknown) => {
-      const frame =
-        error instanceof CouldNotDetermineFileTypeError
-          ? await findFirstMp3Frame(source)
-          : null;
-      if (!frame) {
+      const trimmedSource = await trimSource(source, error);
+      if (!trimmedSource) {
         throw error;
       }
-      return parseFromPosition(source, frame.position, options);
+      return parseSource(trimmedSource, options);
     },
   );
   const duration = await verifyDurationSec(source, metadata);

@@ -17,7 +17,11 @@ interface FirstFrame {
   declaredStreamBytes: number | null;
 }
 
-function hasText(bytes: Uint8Array, offset: number, text: string): boolean {
+export function hasText(
+  bytes: Uint8Array,
+  offset: number,
+  text: string,
+): boolean {
   return (
     String.fromCharCode(...bytes.slice(offset, offset + text.length)) === text
   );

@@ -42,6 +42,18 @@ test("reads the tags", async () => {
   });
 });
 
+test("an ID3v1 tag appended to an M4B changes nothing", async () => {
+  const tag = Buffer.from("TAGTitle".padEnd(128, "\0"));
+  const content = Buffer.concat([readAudioFixture("twelve-chapters.m4b"), tag]);
+
+  const metadata = await readAudioMetadata(
+    storeContent(new Uint8Array(content)),
+    PATH,
+  );
+
+  expect(metadata).toEqual(await readFixtureMetadata("twelve-chapters.m4b"));
+});
+
 test("reads the markers in seconds", async () => {
   const { markers } = await readFixtureMetadata("twelve-chapters.m4b");
 
