@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 
-import { currentMinuteMsAtom } from "../../src/atoms/deviceAtoms";
+import { displayedMinuteMsAtom } from "../../src/atoms/deviceAtoms";
 import { MS_PER_MINUTE } from "../../src/core/time/constants";
 import { padTwoDigits } from "../../src/core/time/localTime";
 import { PanelButton, PanelSection, type SectionProps } from "./controls";
@@ -13,7 +13,7 @@ const JUMP_OPTIONS_HOUR = [7, 20, 22];
 
 export function ClockSection({ preview }: SectionProps): ReactElement {
   const { clock } = preview.platform;
-  const currentMinuteMs = useAtomValue(currentMinuteMsAtom);
+  const currentMinuteMs = useAtomValue(displayedMinuteMsAtom);
 
   function jumpToNextHour(hour: number): void {
     const todayMs = new Date(clock.getTimeMs()).setHours(hour, 0, 0, 0);

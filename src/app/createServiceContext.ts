@@ -1,7 +1,7 @@
 import { createStore } from "jotai";
 
 import { serviceContextAtom } from "../atoms/serviceAtoms";
-import { loadSettings, settingsAtom } from "../atoms/settingsAtoms";
+import { restoreSettings, userSettingsAtom } from "../atoms/settingsAtoms";
 import { openDatabase } from "../core/database/openDatabase";
 import { createLogger } from "../core/logger";
 import type { Platform } from "../core/platform/Platform";
@@ -18,7 +18,7 @@ export async function createServiceContext(
   const logger = createLogger(
     database,
     platform.clock,
-    () => store.get(settingsAtom).diagnostics,
+    () => store.get(userSettingsAtom).diagnostics,
   );
   const context = {
     platform,
@@ -29,7 +29,7 @@ export async function createServiceContext(
   };
 
   store.set(serviceContextAtom, context);
-  await loadSettings(context);
+  await restoreSettings(context);
   startAppearanceSync(context);
   startDeviceStatePublishing(context);
   return context;

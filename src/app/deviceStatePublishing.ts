@@ -1,5 +1,5 @@
 import {
-  currentTimeMsAtom,
+  displayedTimeMsAtom,
   isOnlineAtom,
   watchStatusAtom,
 } from "../atoms/deviceAtoms";
@@ -12,7 +12,7 @@ export function startDeviceStatePublishing({
 }: ServiceContext): void {
   const { appLifecycle, clock, networkMonitor, watchConnection } = platform;
   const publishTime = (): void =>
-    store.set(currentTimeMsAtom, clock.getTimeMs());
+    store.set(displayedTimeMsAtom, clock.getTimeMs());
 
   publishTime();
   appLifecycle.addListener("enteredForeground", publishTime);

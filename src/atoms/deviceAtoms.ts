@@ -4,11 +4,11 @@ import type { WatchStatus } from "../core/platform/WatchConnection";
 import { MS_PER_MINUTE } from "../core/time/constants";
 
 /** For display only: it advances each second in the foreground and holds in the background. */
-export const currentTimeMsAtom = atom(0);
+export const displayedTimeMsAtom = atom(0);
 
-/** `currentTimeMsAtom` rounded down to the minute, for components that need no more. */
-export const currentMinuteMsAtom = atom(
-  (get) => Math.floor(get(currentTimeMsAtom) / MS_PER_MINUTE) * MS_PER_MINUTE,
+/** `displayedTimeMsAtom` rounded down to the minute, for components that need no more. */
+export const displayedMinuteMsAtom = atom(
+  (get) => Math.floor(get(displayedTimeMsAtom) / MS_PER_MINUTE) * MS_PER_MINUTE,
 );
 
 export const isOnlineAtom = atom(true);

@@ -6,19 +6,19 @@ import {
 } from "../core/database/repositories/keyValueRepository";
 import type { SqlExecutor } from "../core/platform/Database";
 import type { ServiceContext } from "../core/ServiceContext";
-import { DEFAULT_SETTINGS, type Settings } from "../models/Settings";
+import { SETTING_DEFAULTS, type Settings } from "../models/Settings";
 
 const SETTINGS_KEY = "settings";
 
 /** Only the settings that were changed are stored. */
 const overridesAtom = atom<Partial<Settings>>({});
 
-export const settingsAtom = atom<Settings>((get) => ({
-  ...DEFAULT_SETTINGS,
+export const userSettingsAtom = atom<Settings>((get) => ({
+  ...SETTING_DEFAULTS,
   ...get(overridesAtom),
 }));
 
-export const appearanceAtom = atom((get) => get(settingsAtom).appearance);
+export const appearanceAtom = atom((get) => get(userSettingsAtom).appearance);
 
 async function readOverrides(
   executor: SqlExecutor,
@@ -26,7 +26,7 @@ async function readOverrides(
   return (await findValue<Partial<Settings>>(executor, SETTINGS_KEY)) ?? {};
 }
 
-export async function loadSettings({
+export async function restoreSettings({
   database,
   store,
 }: ServiceContext): Promise<void> {

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import type { ServiceContext } from "../core/ServiceContext";
-import { currentTimeMsAtom } from "./deviceAtoms";
+import { displayedTimeMsAtom } from "./deviceAtoms";
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
@@ -15,7 +15,7 @@ const latestToastAtom = atom<(Toast & { expiresAtMs: number }) | null>(null);
 
 export const visibleToastAtom = atom<Toast | null>((get) => {
   const toast = get(latestToastAtom);
-  return toast && get(currentTimeMsAtom) < toast.expiresAtMs ? toast : null;
+  return toast && get(displayedTimeMsAtom) < toast.expiresAtMs ? toast : null;
 });
 
 /** Requests to keep toasts `offset` dp above the bottom safe area. The last one applies. */

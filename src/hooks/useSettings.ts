@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 
-import { settingsAtom, updateSettings } from "../atoms/settingsAtoms";
+import { updateSettings, userSettingsAtom } from "../atoms/settingsAtoms";
 import type { Settings } from "../models/Settings";
 import { useRunAction } from "./useRunAction";
 import { useServiceContext } from "./useServiceContext";
@@ -12,7 +12,7 @@ export function useSettings(): [
   const context = useServiceContext();
   const runAction = useRunAction();
   return [
-    useAtomValue(settingsAtom),
+    useAtomValue(userSettingsAtom),
     (changes) => runAction(updateSettings(context, changes)),
   ];
 }

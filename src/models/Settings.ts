@@ -31,7 +31,7 @@ export interface Settings {
   diagnostics: boolean;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+export const SETTING_DEFAULTS: Settings = {
   skipSec: 30,
   defaultSpeed: 1,
   smartRewind: true,

@@ -9,10 +9,10 @@ import { SignInScreen } from "../features/auth/screens/SignInScreen";
 import { BedsideScreen } from "../features/bedside/screens/BedsideScreen";
 import { CatalogBookScreen } from "../features/discover/screens/CatalogBookScreen";
 import { BookDetailScreen } from "../features/library/screens/BookDetailScreen";
-import { AboutScreen } from "../features/settings/screens/AboutScreen";
+import { AboutAppScreen } from "../features/settings/screens/AboutAppScreen";
 import { DiagnosticsScreen } from "../features/settings/screens/DiagnosticsScreen";
 import { LegalDocumentScreen } from "../features/settings/screens/LegalDocumentScreen";
-import { LicensesScreen } from "../features/settings/screens/LicensesScreen";
+import { LicenseListScreen } from "../features/settings/screens/LicenseListScreen";
 import { PlaybackSettingsScreen } from "../features/settings/screens/PlaybackSettingsScreen";
 import { SleepSettingsScreen } from "../features/settings/screens/SleepSettingsScreen";
 import { SpeakerGuideScreen } from "../features/settings/screens/SpeakerGuideScreen";
@@ -92,9 +92,9 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="About" component={AboutAppScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Licenses" component={LicenseListScreen} />
     </Stack.Navigator>
   );
 }

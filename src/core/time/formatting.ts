@@ -34,7 +34,7 @@ export function formatTimecode(totalSec: number): string {
 }
 
 /** A rounded length: "45 s", "14 min", "3 h" or "3 h 6 min". */
-export function formatDuration(totalSec: number): string {
+export function formatRoundedDuration(totalSec: number): string {
   const seconds = Math.max(0, Math.round(totalSec));
   if (seconds < SECONDS_PER_MINUTE) {
     return i18n.t("duration.seconds", { seconds });

@@ -1,7 +1,7 @@
 import {
   formatBookPosition,
   formatClockTime,
-  formatDuration,
+  formatRoundedDuration,
   formatTimecode,
 } from "../../../src/core/time/formatting";
 
@@ -23,7 +23,7 @@ test.each([
   [3580, "1 h"],
   [11_160, "3 h 6 min"],
 ])("formats %d s as the duration %s", (totalSec, expected) => {
-  expect(formatDuration(totalSec)).toBe(expected);
+  expect(formatRoundedDuration(totalSec)).toBe(expected);
 });
 
 test.each([

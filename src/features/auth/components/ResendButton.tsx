@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { currentTimeMsAtom } from "../../../atoms/deviceAtoms";
+import { displayedTimeMsAtom } from "../../../atoms/deviceAtoms";
 import { Button } from "../../../components/Button";
 import { Text } from "../../../components/Text";
 import { MS_PER_SECOND } from "../../../core/time/constants";
@@ -23,7 +23,7 @@ export function ResendButton({
   onPress,
 }: ResendButtonProps): ReactElement {
   const { t } = useTranslation("auth");
-  const remainingMs = resendAtMs - useAtomValue(currentTimeMsAtom);
+  const remainingMs = resendAtMs - useAtomValue(displayedTimeMsAtom);
   const remainingSec = Math.floor(remainingMs / MS_PER_SECOND);
 
   return remainingSec > 0 ? (

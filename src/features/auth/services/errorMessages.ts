@@ -1,7 +1,7 @@
 import { ApiError } from "../../../core/api/ApiError";
 import { i18n } from "../../../core/i18n";
 import { SECONDS_PER_MINUTE } from "../../../core/time/constants";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 
 /** Tells the listener why a request failed and what to do next. */
 export function describeRequestError(error: unknown): string {
@@ -17,7 +17,9 @@ export function describeRequestError(error: unknown): string {
       return i18n.t(`auth:errors.${error.code}`);
     case "rate_limited":
       return i18n.t("auth:errors.rate_limited", {
-        duration: formatDuration(error.retryAfterSec ?? SECONDS_PER_MINUTE),
+        duration: formatRoundedDuration(
+          error.retryAfterSec ?? SECONDS_PER_MINUTE,
+        ),
       });
     case "timeout":
     case "unreachable":

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { SECONDS_PER_MINUTE } from "../../../core/time/constants";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import type { SleepTimer } from "../../../models/SleepTimer";
 import { spacing } from "../../../theme/spacing";
 import { activeNightAtom } from "../../sleep/atoms/nightAtoms";
@@ -67,13 +67,15 @@ function RemainingTime({ timer }: { timer: SleepTimer }): ReactElement {
 /** Offers the last-used timer. */
 function TimerOffer({ dispatchTap }: BedsideTimerProps): ReactElement {
   const { t } = useTranslation("bedside");
-  const { lastTimer } = useAtomValue(settingsAtom);
+  const { lastTimer } = useAtomValue(userSettingsAtom);
   const isNightActive = useAtomValue(activeNightAtom) !== null;
   const startTimer = useStartTimer();
   const label =
     lastTimer.mode === "minutes"
       ? t("timer.startMinutes", {
-          duration: formatDuration(lastTimer.minutes * SECONDS_PER_MINUTE),
+          duration: formatRoundedDuration(
+            lastTimer.minutes * SECONDS_PER_MINUTE,
+          ),
         })
       : t("timer.startEndOfChapter");
 

@@ -7,7 +7,7 @@ import { Button } from "../../../components/Button";
 import { SectionTitle } from "../../../components/rows/SectionTitle";
 import { Text } from "../../../components/Text";
 import type { CatalogBook } from "../../../core/api/catalogApi";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { spacing } from "../../../theme/spacing";
 import { useLibraryCopy } from "../hooks/useLibraryCopy";
@@ -23,7 +23,7 @@ interface BookProps {
 function BookOverview({ book }: BookProps): ReactElement {
   const { t } = useTranslation("discover");
   const details = [
-    book.durationSec ? formatDuration(book.durationSec) : null,
+    book.durationSec ? formatRoundedDuration(book.durationSec) : null,
     t("book.sectionCount", { count: book.sections.length }),
     book.language,
     book.sourceName,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { BookRowContent } from "../../../components/book/BookRowContent";
 import { Text } from "../../../components/Text";
 import type { CatalogBookSummary } from "../../../core/api/catalogApi";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { DownloadStatusLine } from "../../downloads/components/DownloadStatusLine";
 import { useLibraryCopy } from "../hooks/useLibraryCopy";
 import { CatalogBookLink } from "./CatalogBookLink";
@@ -15,7 +15,7 @@ export const CatalogRow = memo(
     const { t } = useTranslation("discover");
     const { bookId, download } = useLibraryCopy(book);
     const details = [
-      book.durationSec && formatDuration(book.durationSec),
+      book.durationSec && formatRoundedDuration(book.durationSec),
       t(`sources.${book.source}`),
     ];
 

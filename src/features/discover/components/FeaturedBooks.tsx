@@ -9,7 +9,7 @@ import type {
   CatalogBookSummary,
   CategoryId,
 } from "../../../core/api/catalogApi";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { useFontScale } from "../../../hooks/useFontScale";
 import { spacing } from "../../../theme/spacing";
 import { DownloadStatusText } from "../../downloads/components/DownloadStatusLine";
@@ -27,7 +27,7 @@ function FeaturedBook({ book }: { book: CatalogBookSummary }): ReactElement {
   const coverSize =
     FEATURED_COVER_SIZE * Math.min(useFontScale(), MAX_COVER_SCALE);
   const detail = book.durationSec
-    ? formatDuration(book.durationSec)
+    ? formatRoundedDuration(book.durationSec)
     : t(`sources.${book.source}`);
 
   return (

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { Icon } from "../../../components/Icon";
 import { ProgressBar } from "../../../components/status/ProgressBar";
 import { Text } from "../../../components/Text";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import type { LibraryBook } from "../../../models/LibraryBook";
 import { spacing } from "../../../theme/spacing";
 import {
@@ -27,7 +27,7 @@ export function BookProgress({
   layout = "row",
 }: BookProgressProps): ReactElement {
   const { t } = useTranslation("library");
-  const { defaultSpeed } = useAtomValue(settingsAtom);
+  const { defaultSpeed } = useAtomValue(userSettingsAtom);
   const fraction = positionSec / durationSec;
   const isRow = layout === "row";
 
@@ -46,7 +46,7 @@ export function BookProgress({
         style={styles.text}
       >
         {t(`progress.${status}`, {
-          duration: formatDuration(durationSec),
+          duration: formatRoundedDuration(durationSec),
           percent: Math.floor(fraction * 100),
           timeLeft: formatTimeLeft(
             positionSec,

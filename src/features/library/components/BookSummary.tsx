@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { BookHeader } from "../../../components/book/BookHeader";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import type { LibraryBook } from "../../../models/LibraryBook";
 import { spacing } from "../../../theme/spacing";
 import { DownloadCard } from "../../downloads/components/DownloadCard";
@@ -23,7 +23,7 @@ export function BookSummary({ book }: { book: LibraryBook }): ReactElement {
       <BookHeader
         book={book}
         details={[
-          formatDuration(book.durationSec),
+          formatRoundedDuration(book.durationSec),
           t("detail.chapterCount", { count: book.chapterCount }),
           t(`detail.sources.${book.source}`),
         ]}

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import { createServiceAtom } from "../../../atoms/serviceAtoms";
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../core/chapters";
 import type { AudioRoute } from "../../../core/platform/AudioSession";
 import type { BookWithChapters } from "../../../models/Book";
@@ -33,7 +33,8 @@ export const currentChapterAtom = atom<Chapter | null>((get) => {
 });
 
 export const speedAtom = atom<number>(
-  (get) => get(loadedBookAtom)?.book.speed ?? get(settingsAtom).defaultSpeed,
+  (get) =>
+    get(loadedBookAtom)?.book.speed ?? get(userSettingsAtom).defaultSpeed,
 );
 
 export const audioRouteAtom = atom<AudioRoute>({ type: "phone", name: "" });

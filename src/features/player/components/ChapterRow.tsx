@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { useFontScale } from "../../../hooks/useFontScale";
 import type { Chapter } from "../../../models/Chapter";
 import { spacing } from "../../../theme/spacing";
@@ -35,7 +35,7 @@ export const ChapterRow = memo(
     const minHeight = useChapterRowHeight();
     const { title, isAvailable } = chapter;
     const number = chapter.index + 1;
-    const duration = formatDuration(chapter.durationSec);
+    const duration = formatRoundedDuration(chapter.durationSec);
     const detailColor = isCurrent ? "primary" : "onSurfaceVariant";
 
     return (

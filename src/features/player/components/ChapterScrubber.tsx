@@ -3,11 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { Slider } from "../../../components/inputs/Slider";
 import { Text } from "../../../components/Text";
 import { getBookEndSec } from "../../../core/chapters";
-import { formatDuration, formatTimecode } from "../../../core/time/formatting";
+import {
+  formatRoundedDuration,
+  formatTimecode,
+} from "../../../core/time/formatting";
 import type { Chapter } from "../../../models/Chapter";
 import { spacing } from "../../../theme/spacing";
 import {
@@ -39,7 +42,7 @@ export function ChapterScrubber({
   const { t } = useTranslation("player");
   const player = useAtomValue(playerServiceAtom);
   const speed = useAtomValue(speedAtom);
-  const { skipSec } = useAtomValue(settingsAtom);
+  const { skipSec } = useAtomValue(userSettingsAtom);
   const {
     value: positionSec,
     setDraft,
@@ -89,7 +92,7 @@ export function ChapterScrubber({
           {t(
             bookRemainingSec > 0 ? "scrubber.bookTimeLeft" : "scrubber.bookEnd",
             {
-              duration: formatDuration(bookRemainingSec),
+              duration: formatRoundedDuration(bookRemainingSec),
             },
           )}
         </Text>

@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { IconButton } from "../../../components/IconButton";
 import { usePlayerCommand } from "../hooks/usePlayerCommand";
 
@@ -19,7 +19,7 @@ export function SkipButton({
 }: SkipButtonProps): ReactElement {
   const { t } = useTranslation("player");
   const runCommand = usePlayerCommand();
-  const { skipSec } = useAtomValue(settingsAtom);
+  const { skipSec } = useAtomValue(userSettingsAtom);
   const isBack = direction === "back";
 
   return (

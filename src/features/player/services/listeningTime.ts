@@ -1,5 +1,5 @@
 import { i18n } from "../../../core/i18n";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 
 /** The clock time that playback at `speed` takes from `positionSec` to `endSec`. */
 export function getListeningTimeSec(
@@ -17,6 +17,8 @@ export function formatTimeLeft(
   speed: number,
 ): string {
   return i18n.t("player:timeLeft", {
-    duration: formatDuration(getListeningTimeSec(positionSec, endSec, speed)),
+    duration: formatRoundedDuration(
+      getListeningTimeSec(positionSec, endSec, speed),
+    ),
   });
 }

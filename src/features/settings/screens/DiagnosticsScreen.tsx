@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { StackScreen } from "../../../components/layout/StackScreen";
 import { ActionRow } from "../../../components/rows/ActionRow";
 import { Footnote } from "../../../components/rows/Footnote";
@@ -37,7 +37,7 @@ export function DiagnosticsScreen(): ReactElement {
     queryKey: LOG_QUERY_KEY,
     queryFn: () => listLogEntries(database),
   });
-  const emptyState = useAtomValue(settingsAtom).diagnostics
+  const emptyState = useAtomValue(userSettingsAtom).diagnostics
     ? "empty"
     : "disabled";
   const emptyContentByStatus = {
@@ -71,7 +71,7 @@ function LogControls({ entries }: { entries: LogEntry[] }): ReactElement {
   const { t } = useTranslation("settings");
   const context = useServiceContext();
   const runAction = useRunAction();
-  const { diagnostics } = useAtomValue(settingsAtom);
+  const { diagnostics } = useAtomValue(userSettingsAtom);
   const hasEntries = entries.length > 0;
 
   return (

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { currentMinuteMsAtom } from "../../../atoms/deviceAtoms";
+import { displayedMinuteMsAtom } from "../../../atoms/deviceAtoms";
 import { isPremiumAtom } from "../../../atoms/premiumAtoms";
 import { serviceContextAtom } from "../../../atoms/serviceAtoms";
 import { findChapterAt } from "../../../core/chapters";
@@ -41,7 +41,7 @@ export const eveningCardOfferAtom = atom<RewindOffer | null>((get) => {
   const offer = get(rewindOfferAtom);
   const { clock } = get(serviceContextAtom).platform;
   return offer?.night.state === "paused" ||
-    isEveningCardTime(clock, get(currentMinuteMsAtom))
+    isEveningCardTime(clock, get(displayedMinuteMsAtom))
     ? offer
     : null;
 });

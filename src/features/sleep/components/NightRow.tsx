@@ -9,7 +9,7 @@ import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import type { Night, NightHistoryEntry } from "../../../models/Night";
 import {
@@ -56,9 +56,9 @@ export const NightRow = memo(
     const details = [
       ...(night.kind === "nap" ? [t("tonight.nap")] : []),
       night.listenedBeforeOnsetSec === null
-        ? formatDuration(night.listenedSec)
+        ? formatRoundedDuration(night.listenedSec)
         : t("history.latency", {
-            duration: formatDuration(night.listenedBeforeOnsetSec),
+            duration: formatRoundedDuration(night.listenedBeforeOnsetSec),
           }),
       night.bookTitle ?? t("deletedBook"),
     ];

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { RowContent } from "../../../components/rows/RowContent";
 import { RowGroup } from "../../../components/rows/RowGroup";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import type { NightDetail } from "../services/nightDetail";
 import { BookPositionCard } from "./BookPositionCard";
 
@@ -39,7 +39,9 @@ export function OnsetCard({
       caption={
         night.rewindOfferState === "applied"
           ? t("rewoundCaption")
-          : t("onsetCaption", { duration: formatDuration(playedAfterOnsetSec) })
+          : t("onsetCaption", {
+              duration: formatRoundedDuration(playedAfterOnsetSec),
+            })
       }
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SectionTitle } from "../../../components/rows/SectionTitle";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useRecentNightsSummary } from "../hooks/nightQueries";
 import { StatisticTiles } from "./StatisticTiles";
@@ -27,7 +27,8 @@ export function RecentNights(): ReactElement | null {
         statistics={[
           {
             label: t("recent.latency"),
-            value: latencySec === null ? null : formatDuration(latencySec),
+            value:
+              latencySec === null ? null : formatRoundedDuration(latencySec),
           },
           {
             label: t("recent.onset", { count }),
@@ -35,7 +36,7 @@ export function RecentNights(): ReactElement | null {
           },
           {
             label: t("recent.listened"),
-            value: formatDuration(summary.totalListenedSec),
+            value: formatRoundedDuration(summary.totalListenedSec),
           },
         ]}
       />

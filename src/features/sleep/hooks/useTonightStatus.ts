@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { currentMinuteMsAtom } from "../../../atoms/deviceAtoms";
+import { displayedMinuteMsAtom } from "../../../atoms/deviceAtoms";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useServiceContext } from "../../../hooks/useServiceContext";
 import { latestNightAtom, nightBlockerAtom } from "../atoms/nightAtoms";
@@ -22,7 +22,7 @@ export function useTonightStatus(): TonightStatus {
   const formatTime = useClockTimeFormatter();
   const night = useAtomValue(latestNightAtom);
   const blocker = useAtomValue(nightBlockerAtom);
-  const period = getNightPeriod(clock, useAtomValue(currentMinuteMsAtom));
+  const period = getNightPeriod(clock, useAtomValue(displayedMinuteMsAtom));
 
   if (night && night.state !== "ended") {
     const changedAt =

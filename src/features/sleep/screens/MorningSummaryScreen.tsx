@@ -7,13 +7,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { currentMinuteMsAtom } from "../../../atoms/deviceAtoms";
+import { displayedMinuteMsAtom } from "../../../atoms/deviceAtoms";
 import { Button } from "../../../components/Button";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { StackScreen } from "../../../components/layout/StackScreen";
 import { Text } from "../../../components/Text";
 import { MINUTES_PER_HOUR } from "../../../core/time/constants";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import { getMinuteOfDay } from "../../../core/time/localTime";
 import { useClockTimeFormatter } from "../../../hooks/useClockTimeFormatter";
 import { useRunAction } from "../../../hooks/useRunAction";
@@ -62,7 +62,8 @@ function SummaryContent({ detail }: { detail: NightDetail }): ReactElement {
   const { clock } = useServiceContext().platform;
   const formatTime = useClockTimeFormatter();
   const period = getDayPeriod(
-    getMinuteOfDay(clock, useAtomValue(currentMinuteMsAtom)) / MINUTES_PER_HOUR,
+    getMinuteOfDay(clock, useAtomValue(displayedMinuteMsAtom)) /
+      MINUTES_PER_HOUR,
   );
   const { sleepOnsetAt, utcOffsetMin, listenedBeforeOnsetSec } = detail.night;
 
@@ -94,7 +95,7 @@ function SummaryContent({ detail }: { detail: NightDetail }): ReactElement {
           </Text>
           <Text color="onSurfaceVariant" align="center">
             {t("latency", {
-              duration: formatDuration(listenedBeforeOnsetSec ?? 0),
+              duration: formatRoundedDuration(listenedBeforeOnsetSec ?? 0),
             })}
           </Text>
         </View>

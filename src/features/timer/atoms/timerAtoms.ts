@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { currentTimeMsAtom } from "../../../atoms/deviceAtoms";
+import { displayedTimeMsAtom } from "../../../atoms/deviceAtoms";
 import { createServiceAtom } from "../../../atoms/serviceAtoms";
 import { MS_PER_SECOND } from "../../../core/time/constants";
 import type { SleepTimer } from "../../../models/SleepTimer";
@@ -17,6 +17,6 @@ export const timerRemainingSecAtom = atom<number | null>((get) => {
   const timer = get(sleepTimerAtom);
   return (
     timer &&
-    Math.ceil(getRemainingMs(timer, get(currentTimeMsAtom)) / MS_PER_SECOND)
+    Math.ceil(getRemainingMs(timer, get(displayedTimeMsAtom)) / MS_PER_SECOND)
   );
 });

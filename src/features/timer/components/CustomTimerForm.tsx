@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { Button } from "../../../components/Button";
 import { TextField } from "../../../components/inputs/TextField";
 import type { TimerSelection } from "../../../models/Settings";
@@ -22,7 +22,7 @@ export function CustomTimerForm({
   onSubmit,
 }: CustomTimerFormProps): ReactElement {
   const { t } = useTranslation("timer");
-  const { lastTimer } = useAtomValue(settingsAtom);
+  const { lastTimer } = useAtomValue(userSettingsAtom);
   const [text, setText] = useState(
     lastTimer.mode === "minutes" ? String(lastTimer.minutes) : "",
   );

@@ -3,7 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "../../../components/Icon";
-import { formatDuration, formatTimecode } from "../../../core/time/formatting";
+import {
+  formatRoundedDuration,
+  formatTimecode,
+} from "../../../core/time/formatting";
 import { PlayerAction } from "../../player/components/PlayerAction";
 import { timerRemainingSecAtom } from "../atoms/timerAtoms";
 import { TimerSheet } from "./TimerSheet";
@@ -29,7 +32,9 @@ function CountdownButton({ onPress }: { onPress(): void }): ReactElement {
           remainingSec === 0
             ? t("fadingCaption")
             : formatTimecode(remainingSec),
-        label: t("runningLabel", { duration: formatDuration(remainingSec) }),
+        label: t("runningLabel", {
+          duration: formatRoundedDuration(remainingSec),
+        }),
       }
     : { caption: t("caption"), label: t("title") };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getChapterEndSec } from "../../../core/chapters";
-import { formatDuration } from "../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../core/time/formatting";
 import type { TimerSelection } from "../../../models/Settings";
 import {
   currentChapterAtom,
@@ -18,7 +18,7 @@ const PRESET_MINUTES = [5, 10, 15, 30, 45, 60, 90];
 /** Formatted here, so that the options render only when the rounded text changes. */
 const chapterTimeLeftAtom = atom((get) => {
   const chapter = get(currentChapterAtom);
-  return formatDuration(
+  return formatRoundedDuration(
     getListeningTimeSec(
       get(displayedPositionSecAtom),
       chapter ? getChapterEndSec(chapter) : 0,

@@ -1,4 +1,4 @@
-import { settingsAtom, updateSettings } from "../../../atoms/settingsAtoms";
+import { updateSettings, userSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { getMinuteOfDay, isInDailyRange } from "../../../core/time/localTime";
 import type { TimerSelection } from "../../../models/Settings";
@@ -20,7 +20,7 @@ function isAutoTimerDue({
   platform: { clock },
   store,
 }: ServiceContext): boolean {
-  const settings = store.get(settingsAtom);
+  const settings = store.get(userSettingsAtom);
   return (
     settings.autoTimer &&
     isInDailyRange(
@@ -52,7 +52,7 @@ export function startTimerService(
   function startAutoTimerIfDue(): void {
     const { isPlaying } = player.getPlaybackState();
     if (isPlaying && !isNightActive && !getTimer() && isAutoTimerDue(context)) {
-      beginTimer(store.get(settingsAtom).lastTimer, true);
+      beginTimer(store.get(userSettingsAtom).lastTimer, true);
     }
   }
 

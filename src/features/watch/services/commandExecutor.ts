@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { createTaskQueue } from "../../../core/taskQueue";
 import type { WatchCommand } from "../../../core/watch/messages";
@@ -22,7 +22,7 @@ export function createCommandExecutor(
   const volumeQueue = createTaskQueue();
 
   function changeVolume(stepCount: number): Promise<void> {
-    const { volumeDb } = store.get(settingsAtom);
+    const { volumeDb } = store.get(userSettingsAtom);
     return player.setVolume(volumeDb + stepCount * VOLUME_STEP_DB, "watch");
   }
 
@@ -33,9 +33,15 @@ export function createCommandExecutor(
       case "pause":
         return player.pausePlayback("watch");
       case "skipBackward":
-        return player.skipBySeconds(-store.get(settingsAtom).skipSec, "watch");
+        return player.skipBySeconds(
+          -store.get(userSettingsAtom).skipSec,
+          "watch",
+        );
       case "skipForward":
-        return player.skipBySeconds(store.get(settingsAtom).skipSec, "watch");
+        return player.skipBySeconds(
+          store.get(userSettingsAtom).skipSec,
+          "watch",
+        );
       case "changeVolume":
         return volumeQueue.enqueueTask(() => changeVolume(command.stepCount));
       case "startNight":

@@ -1,5 +1,5 @@
 import { isPremiumAtom } from "../../../atoms/premiumAtoms";
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../core/ServiceContext";
 import { activeNightAtom } from "../../sleep/atoms/nightAtoms";
 import { sleepTimerAtom } from "../../timer/atoms/timerAtoms";
@@ -10,7 +10,7 @@ import {
 import { getWatchDisplay } from "./watchDisplay";
 
 const DISPLAYED_ATOMS = [
-  settingsAtom,
+  userSettingsAtom,
   isPremiumAtom,
   activeNightAtom,
   sleepTimerAtom,

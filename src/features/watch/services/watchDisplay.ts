@@ -1,5 +1,5 @@
 import { isPremiumAtom } from "../../../atoms/premiumAtoms";
-import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../core/chapters";
 import type { ServiceContext, Store } from "../../../core/ServiceContext";
 import { MS_PER_MINUTE } from "../../../core/time/constants";
@@ -30,7 +30,7 @@ function getPlayback(
     return null;
   }
   const { isPlaying, stopReason } = player.getPlaybackState();
-  const { skipSec, volumeDb } = store.get(settingsAtom);
+  const { skipSec, volumeDb } = store.get(userSettingsAtom);
   const chapter = findChapterAt(loadedBook.chapters, player.getPositionSec());
   return {
     bookTitle: loadedBook.book.title,

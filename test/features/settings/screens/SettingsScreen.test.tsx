@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import {
-  settingsAtom,
   updateSettings,
+  userSettingsAtom,
 } from "../../../../src/atoms/settingsAtoms";
 import { LIGHT_COLORS } from "../../../../src/theme/colors";
 import { pressControl } from "../../../support/renderApp";
@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 async function readStoredSettings() {
-  return (await relaunchApp(app)).context.store.get(settingsAtom);
+  return (await relaunchApp(app)).context.store.get(userSettingsAtom);
 }
 
 test("saves the skip length", async () => {

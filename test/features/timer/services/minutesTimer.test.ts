@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../src/atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../src/atoms/settingsAtoms";
 import { listPositionHistory } from "../../../../src/core/database/repositories/positionHistoryRepository";
 import { MS_PER_MINUTE } from "../../../../src/core/time/constants";
 import { shiftClock } from "../../../support/deviceEvents";
@@ -175,7 +175,7 @@ test("records where it started and stopped", async () => {
 
 test("stores the last-used timer", async () => {
   const { context } = await launchWithTimer(45);
-  expect(context.store.get(settingsAtom).lastTimer).toEqual({
+  expect(context.store.get(userSettingsAtom).lastTimer).toEqual({
     mode: "minutes",
     minutes: 45,
   });

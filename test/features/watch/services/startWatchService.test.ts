@@ -1,6 +1,6 @@
 import {
-  settingsAtom,
   updateSettings,
+  userSettingsAtom,
 } from "../../../../src/atoms/settingsAtoms";
 import type { WatchCommand } from "../../../../src/core/watch/messages";
 import {
@@ -105,7 +105,7 @@ describe("a free user's controls", () => {
 
     await sendCommands(app, step, step, step);
 
-    expect(app.context.store.get(settingsAtom).volumeDb).toBe(-6);
+    expect(app.context.store.get(userSettingsAtom).volumeDb).toBe(-6);
     expect(getDisplay(app)?.playback?.volumePercent).toBe(70);
   });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { ScrollContent } from "../../../../components/layout/ScrollContent";
 import { BottomSheet } from "../../../../components/sheets/BottomSheet";
 import { Text } from "../../../../components/Text";
@@ -28,7 +28,7 @@ export function VolumeSheet({
 }): ReactElement {
   const { t } = useTranslation("player");
   const player = useAtomValue(playerServiceAtom);
-  const { volumeDb } = useAtomValue(settingsAtom);
+  const { volumeDb } = useAtomValue(userSettingsAtom);
   const { value, commitValue } = useDraftValue(volumeDb, player.setVolume);
   const valueText = t("volume.value", { percent: getLoudnessPercent(value) });
 

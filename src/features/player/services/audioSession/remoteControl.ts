@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../../core/chapters";
 import type { RemoteCommand } from "../../../../core/platform/AudioSession";
 import type { ServiceContext } from "../../../../core/ServiceContext";
@@ -43,7 +43,7 @@ export function startRemoteControl(
   }
 
   function executeCommand(command: RemoteCommand): Promise<void> {
-    const { skipSec } = store.get(settingsAtom);
+    const { skipSec } = store.get(userSettingsAtom);
     switch (command.type) {
       case "play":
         return startRemotePlayback();

@@ -1,4 +1,7 @@
-import { settingsAtom, updateSettings } from "../../../../atoms/settingsAtoms";
+import {
+  updateSettings,
+  userSettingsAtom,
+} from "../../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import { audioRouteAtom } from "../../atoms/playerAtoms";
 import type { PlayerService } from "../PlayerService";
@@ -34,7 +37,7 @@ export function startRouteMonitoring(
     store.set(audioRouteAtom, route);
     if (
       route.type !== "phone" &&
-      route.name !== store.get(settingsAtom).outputRouteName
+      route.name !== store.get(userSettingsAtom).outputRouteName
     ) {
       logger.logRejection(
         "route.saveFailed",

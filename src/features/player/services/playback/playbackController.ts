@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { findChapterAt, getBookEndSec } from "../../../../core/chapters";
 import type { EventEmitter } from "../../../../core/eventEmitter";
 import { clampNumber } from "../../../../core/math";
@@ -105,7 +105,7 @@ export function createPlaybackController(
   }
 
   function applySmartRewind(): void {
-    if (pausedAtMs === null || !store.get(settingsAtom).smartRewind) {
+    if (pausedAtMs === null || !store.get(userSettingsAtom).smartRewind) {
       return;
     }
     const positionSec = transport.getPositionSec();

@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { updateBook } from "../../../../core/database/repositories/bookRepository";
 import type { EventEmitter } from "../../../../core/eventEmitter";
 import { clampNumber } from "../../../../core/math";
@@ -32,7 +32,7 @@ export function createSpeedController(
   }
 
   addListener("bookChanged", applySpeed);
-  store.sub(settingsAtom, applySpeed);
+  store.sub(userSettingsAtom, applySpeed);
 
   return {
     async setBookSpeed({ book, chapters }, requestedSpeed) {

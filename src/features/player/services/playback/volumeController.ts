@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import type { EventSource } from "../../../../core/eventEmitter";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import { addRollbackListener } from "../../../../core/time/clockRollback";
@@ -46,7 +46,7 @@ export function createVolumeController(
       (fade) => getRemainingMs(fade) / fade.durationMs,
     );
     audioEngine.setGain(
-      convertDecibelsToGain(store.get(settingsAtom).volumeDb) *
+      convertDecibelsToGain(store.get(userSettingsAtom).volumeDb) *
         Math.min(1, ...fadeFactors),
     );
 

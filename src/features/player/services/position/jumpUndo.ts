@@ -1,8 +1,8 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { showToast } from "../../../../atoms/toastAtoms";
 import { i18n } from "../../../../core/i18n";
 import type { ServiceContext } from "../../../../core/ServiceContext";
-import { formatDuration } from "../../../../core/time/formatting";
+import { formatRoundedDuration } from "../../../../core/time/formatting";
 import type { PlayerService } from "../PlayerService";
 import { addHistoryEntry } from "./positionHistory";
 import { findUndoPositionSec } from "./undoPosition";
@@ -16,7 +16,10 @@ export function offerJumpUndo(
   const loadedBook = player.getLoadedBook();
   const originSec = player.getPositionSec();
   const distanceSec = Math.abs(targetSec - originSec);
-  if (!loadedBook || distanceSec <= context.store.get(settingsAtom).skipSec) {
+  if (
+    !loadedBook ||
+    distanceSec <= context.store.get(userSettingsAtom).skipSec
+  ) {
     return;
   }
 
@@ -35,7 +38,7 @@ export function offerJumpUndo(
   showToast(context, {
     message: i18n.t(
       targetSec > originSec ? "player:jumpedForward" : "player:jumpedBack",
-      { duration: formatDuration(distanceSec) },
+      { duration: formatRoundedDuration(distanceSec) },
     ),
     action: { label: i18n.t("actions.undo"), onPress: undoJump },
   });

@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { findChapterAt } from "../../../../core/chapters";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import type { Chapter } from "../../../../models/Chapter";
@@ -47,7 +47,7 @@ export function startPositionPublishing(
       chapterDurationSec: publishedChapter.durationSec,
       chapterPositionSec: player.getPositionSec() - publishedChapter.startSec,
       speed: player.getSpeed(),
-      skipSec: store.get(settingsAtom).skipSec,
+      skipSec: store.get(userSettingsAtom).skipSec,
       isPlaying: player.getPlaybackState().isPlaying,
     });
   }
@@ -68,5 +68,5 @@ export function startPositionPublishing(
     }
   });
   appLifecycle.addListener("enteredForeground", publishPosition);
-  store.sub(settingsAtom, publishNowPlaying);
+  store.sub(userSettingsAtom, publishNowPlaying);
 }

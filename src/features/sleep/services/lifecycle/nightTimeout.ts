@@ -1,4 +1,4 @@
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import { addRollbackListener } from "../../../../core/time/clockRollback";
 import { MS_PER_MINUTE } from "../../../../core/time/constants";
@@ -21,7 +21,7 @@ export function startNightTimeout(
     lastActivityMs -= rollbackMs;
   });
   clock.addListener("tick", () => {
-    const { nightTimeoutMin } = store.get(settingsAtom);
+    const { nightTimeoutMin } = store.get(userSettingsAtom);
     if (
       nightTimeoutMin !== null &&
       store.get(activeNightAtom)?.state === "listening" &&

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { settingsAtom } from "../../../../atoms/settingsAtoms";
+import { userSettingsAtom } from "../../../../atoms/settingsAtoms";
 import { i18n } from "../../../../core/i18n";
 import type { ServiceContext } from "../../../../core/ServiceContext";
 import { createTaskQueue } from "../../../../core/taskQueue";
@@ -14,7 +14,9 @@ import { getReminderTimeMs } from "../nightSchedule";
 
 const NOTIFICATION_ID = "rewind-reminder";
 
-const isReminderEnabledAtom = atom((get) => get(settingsAtom).eveningReminder);
+const isReminderEnabledAtom = atom(
+  (get) => get(userSettingsAtom).eveningReminder,
+);
 
 const reminderOfferAtom = atom((get) =>
   get(isReminderEnabledAtom) ? get(rewindOfferAtom) : null,

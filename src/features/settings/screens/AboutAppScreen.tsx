@@ -18,7 +18,7 @@ const DOCUMENTS = [
   { documentId: "terms", icon: "file-document-outline" },
 ] as const;
 
-export function AboutScreen(): ReactElement {
+export function AboutAppScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const navigation = useNavigation();
 

@@ -10,7 +10,7 @@ import { spacing } from "../../../theme/spacing";
 import { LicenseSheet } from "../components/LicenseSheet";
 import { type LicenseEntry, listLicenses } from "../services/licenses";
 
-export function LicensesScreen(): ReactElement {
+export function LicenseListScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const entries = useMemo(listLicenses, []);
   const [openEntry, setOpenEntry] = useState<LicenseEntry | null>(null);
