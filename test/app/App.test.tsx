@@ -3,9 +3,11 @@ import { render, screen } from "@testing-library/react-native";
 import { App } from "../../src/app/App";
 import { createRuntimeLoader } from "../../src/app/runtimeLoader";
 import { showToast } from "../../src/atoms/toastAtoms";
-import { pressControl, renderApp } from "../support/renderApp";
+import { freezeTimers, pressControl, renderApp } from "../support/renderApp";
 import { launchPlayingApp, performAction } from "../support/testApp";
 import { createTestPlatform } from "../support/testPlatform";
+
+beforeEach(freezeTimers);
 
 test("explains a database file that cannot be read", async () => {
   const platform = createTestPlatform({

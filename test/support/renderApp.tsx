@@ -4,12 +4,16 @@ import { App } from "../../src/app/App";
 import { performAction, type TestApp } from "./testApp";
 import { flushPromises } from "./testPlatform";
 
-/** Mounts the whole component tree on the running `app`. */
-export async function renderApp(app: TestApp) {
-  // List batching and animations would otherwise update the tree between act() calls.
+/** List batching and animations would otherwise update the tree between act() calls. */
+export function freezeTimers() {
   jest.useFakeTimers({
     doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
   });
+}
+
+/** Mounts the whole component tree on the running `app`. */
+export async function renderApp(app: TestApp) {
+  freezeTimers();
   render(<App loadRuntime={async () => app} />);
   await performAction(flushPromises);
   await performAction(flushPromises);
