@@ -1,5 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 
+import { createFakeDatabase } from "../../dev/fakes/fakeDatabase";
 import { App } from "../../src/app/App";
 import { createRuntimeLoader } from "../../src/app/runtimeLoader";
 import { showToast } from "../../src/atoms/toastAtoms";
@@ -7,6 +8,8 @@ import { freezeTimers, pressControl, renderApp } from "../support/renderApp";
 import { launchPlayingApp, performAction } from "../support/testApp";
 import { createTestPlatform } from "../support/testPlatform";
 
+// SQLite's WebAssembly compiles in real time, which findBy queries do not wait for under frozen timers.
+beforeAll(() => createFakeDatabase().openConnection());
 beforeEach(freezeTimers);
 
 test("explains a database file that cannot be read", async () => {

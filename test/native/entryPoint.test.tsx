@@ -6,7 +6,7 @@ import { readFileSync } from "node:fs";
 import { render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 
-import { freezeTimers, pressControl } from "../support/renderApp";
+import { pressControl } from "../support/renderApp";
 import { performAction } from "../support/testApp";
 import { audioSessionModule } from "./mocks/appModules";
 import { listAudibleFiles, renderAudio } from "./mocks/audioApi";
@@ -30,7 +30,6 @@ test("index.js starts an app that imports a book and plays it", async () => {
 
   require("../../index");
   const [RootComponent] = jest.mocked(registerRootComponent).mock.calls[0];
-  freezeTimers();
   render(<RootComponent />);
   await screen.findByText("No books yet");
   await pressControl(/^Import/);
